@@ -1,0 +1,6 @@
+export function clamp(value: number, minimum: number, maximum: number): number {
+    if (value < minimum) {
+        return minimum;
+    }
+    return value > maximum ? maximum : value;
+}
