@@ -1,0 +1,111 @@
+import type { LoadFailure } from '.';
+import { deserialiseRecord, type Migration, type ReadResult, serialiseRecord } from './envelope';
+import {
+    BACKUP_PREFIX, CORRUPT_PREFIX, getRecordKeys, type KeyValueStorage, listRecordNames, PRIMARY_PREFIX, readTexts,
+} from './keyValueStorage';
+import { decodeRecord, isLayoutRecord, joinRecords, type PersistedSlices, SLICE_RECORD_NAMES, splitIntoRecords } from './records';
+
+/**
+ * Stores the persisted slices as separate records, each with a backup copy, and never overwrites a record that it
+ * could not open. See docs/storage.md.
+ */
+export default class RecordStorage {
+    readonly loadFailures = new Set<LoadFailure>();
+    /** The value of each record as last read or written. */
+    private readonly storedValues = new Map<string, unknown>();
+    /** Records that may be intact but could not be opened. */
+    private readonly readOnlyNames = new Set<string>();
+    private lastWrite: Promise<unknown> = Promise.resolve();
+
+    constructor(private readonly storage: KeyValueStorage, private readonly migrations: readonly Migration[]) {}
+
+    /** Returns every slice that could be opened. It never rejects: failures are collected in `loadFailures`. */
+    async loadState(): Promise<Record<string, unknown>> {
+        const names = [...SLICE_RECORD_NAMES, ...await this.listLayoutNames()];
+        const texts = await readTexts(this.storage, names.flatMap(getRecordKeys));
+
+        for (const name of names) {
+            const copies = getRecordKeys(name).map((key) => texts.get(key)).filter((text) => text !== null);
+            if (copies.length === 0) {
+                continue;
+            }
+            const result = this.decodeCopies(name, copies);
+            if ('value' in result) {
+                this.storedValues.set(name, result.value);
+                continue;
+            }
+            this.loadFailures.add(result.failure);
+            if (result.failure !== 'corrupt' || !await this.quarantineRecord(name, copies)) {
+                this.readOnlyNames.add(name);
+            }
+        }
+        return joinRecords(this.storedValues);
+    }
+
+    /** Writes the records that differ from storage, after any earlier write. What a rejected call left unwritten, the next call writes. */
+    saveState(state: PersistedSlices): Promise<void> {
+        const write = this.lastWrite.then(() => this.writeChanges(state));
+        this.lastWrite = Promise.allSettled([write]);
+        return write;
+    }
+
+    private async listLayoutNames(): Promise<string[]> {
+        try {
+            return (await listRecordNames(this.storage)).filter(isLayoutRecord);
+        } catch {
+            this.loadFailures.add('readFailed');
+            return [];
+        }
+    }
+
+    /** `text` is undefined if its read failed. */
+    private decodeCopy(name: string, text: string | undefined): ReadResult {
+        if (text === undefined) {
+            return { failure: 'readFailed' };
+        }
+        const result = deserialiseRecord(text, name, this.migrations);
+        if ('failure' in result) {
+            return result;
+        }
+        const value = decodeRecord(name, result.value);
+        return value === undefined ? { failure: 'corrupt' } : { value };
+    }
+
+    /** The backup is used only when the primary copy is corrupt or absent: after any other failure the primary may be the newer. */
+    private decodeCopies(name: string, copies: ReadonlyArray<string | undefined>): ReadResult {
+        const result = this.decodeCopy(name, copies[0]);
+        const isCorrupt = 'failure' in result && result.failure === 'corrupt';
+        return isCorrupt && copies.length > 1 ? this.decodeCopy(name, copies[1]) : result;
+    }
+
+    /** Moves the copies of a corrupt record to keys that are never written again. Returns whether that succeeded. */
+    private async quarantineRecord(name: string, copies: ReadonlyArray<string | undefined>): Promise<boolean> {
+        const entries = copies.map((text = '', index) => [`${CORRUPT_PREFIX}${name}/${Date.now()}-${index}`, text]);
+        try {
+            await this.storage.setMany(Object.fromEntries(entries));
+            await this.storage.removeMany(getRecordKeys(name));
+            return true;
+        } catch {
+            return false;
+        }
+    }
+
+    private async writeChanges(state: PersistedSlices): Promise<void> {
+        const records = splitIntoRecords(state).filter(({ name }) => !this.readOnlyNames.has(name));
+        const changedRecords = records.filter(({ name, value }) => this.storedValues.get(name) !== value);
+        if (changedRecords.length > 0) {
+            const texts = changedRecords.map(({ name, encode }) => [name, serialiseRecord(encode(), this.migrations)]);
+            for (const prefix of [PRIMARY_PREFIX, BACKUP_PREFIX]) {
+                await this.storage.setMany(Object.fromEntries(texts.map(([name, text]) => [prefix + name, text])));
+            }
+            changedRecords.forEach(({ name, value }) => this.storedValues.set(name, value));
+        }
+
+        const names = new Set(records.map(({ name }) => name));
+        const deletedNames = [...this.storedValues.keys()].filter((name) => !names.has(name));
+        if (deletedNames.length > 0) {
+            await this.storage.removeMany(deletedNames.flatMap(getRecordKeys));
+            deletedNames.forEach((name) => this.storedValues.delete(name));
+        }
+    }
+}
