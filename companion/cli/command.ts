@@ -1,0 +1,34 @@
+import { homedir } from 'node:os';
+import { resolve } from 'node:path';
+
+/** A fault in the arguments or the input. Its message is written for the user. */
+export class UsageError extends Error {}
+
+/** Replaces control and direction-override characters, so that a file's or a tablet's name cannot drive the terminal. */
+export function sanitizeText(text: string): string {
+    return text.replace(/[\p{Cc}\p{Zl}\p{Zp}\u202a-\u202e\u2066-\u2069]/gu, '\ufffd');
+}
+
+/** npm runs a script in the package's root, and records the directory that the user was in as INIT_CWD. */
+export function resolveUserPath(path: string): string {
+    // A shell does not always expand the tilde in `Label=~/file.wav`.
+    return resolve(process.env.INIT_CWD ?? '', path.replace(/^~(?=[/\\])/, homedir));
+}
+
+/** Parses the value of the option `name`. */
+export function parseIntegerOption(name: string, text: string, minimum: number, maximum: number): number {
+    const value = /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
+    if (!(value >= minimum && value <= maximum)) {
+        throw new UsageError(`--${name} must be a whole number from ${minimum} to ${maximum}, not "${text}".`);
+    }
+    return value;
+}
+
+/** Runs a command's entry point. A usage, argument or system error is printed as one line; any other keeps its stack. */
+export function runCommand(main: () => Promise<void>): void {
+    main().catch((error: NodeJS.ErrnoException) => {
+        const isExpected = error instanceof UsageError || error.syscall !== undefined || error.code?.startsWith('ERR_PARSE_ARGS');
+        console.error(isExpected ? sanitizeText(error.message.replaceAll('\n', ' ')) : error);
+        process.exit(1);
+    });
+}

@@ -1,0 +1,53 @@
+import { CHANNEL_SILENT, PCM_STRIDE } from '@/dsp/kernels/limits';
+import type { Session, Source } from '@/stream/session';
+import { countChannels } from '@/stream/wire/sessionMessage';
+import { kernels } from '../support/kernels';
+import type { SessionSignals } from '../support/sessions';
+import { createTone, type Signal } from '../support/signals';
+
+const CLICK_SAMPLE_COUNT = 48;
+const CLICK_AMPLITUDE = 0.5;
+
+/** A tone at −30 dBFS on every channel: 1 kHz on the first source, and a multiple of 110 Hz on each of the others. */
+export function createDefaultSignals(session: Session): SessionSignals {
+    return Object.fromEntries(session.sources.map(({ id, speakers }, index) => {
+        const tone = createTone(index === 0 ? 1000 : 110 * index, -30);
+        return [id, Object.fromEntries(speakers.map((speaker) => [speaker, tone]))];
+    }));
+}
+
+/** Writes a frame to the kernels' `pcm`. A signal that several channels share is computed once and copied. */
+export function renderSignals(session: Session, signals: SessionSignals, position: number, sampleCount: number): void {
+    const { pcm, channelFlags } = kernels;
+    const startsBySignal = new Map<Signal, number>();
+    for (const source of session.sources) {
+        source.speakers.forEach((speaker, index) => {
+            const signal = signals[source.id]?.[speaker];
+            const start = (source.firstChannel + index) * PCM_STRIDE;
+            const renderedStart = signal && startsBySignal.get(signal);
+            channelFlags[source.firstChannel + index] = signal ? 0 : CHANNEL_SILENT;
+            if (!signal) {
+                pcm.fill(0, start, start + sampleCount);
+            } else if (renderedStart !== undefined) {
+                pcm.copyWithin(start, renderedStart, renderedStart + sampleCount);
+            } else {
+                startsBySignal.set(signal, start);
+                for (let offset = 0; offset < sampleCount; offset++) {
+                    pcm[start + offset] = signal((position + offset) / session.sampleRate);
+                }
+            }
+        });
+    }
+}
+
+/** Overwrites the start of every channel with a pulse at −6 dBFS. */
+export function renderClick(session: Session): void {
+    for (let channel = 0; channel < countChannels(session.sources); channel++) {
+        kernels.channelFlags[channel] = 0;
+        kernels.pcm.fill(CLICK_AMPLITUDE, channel * PCM_STRIDE, channel * PCM_STRIDE + CLICK_SAMPLE_COUNT);
+    }
+}
+
+export function markSilent({ firstChannel, speakers }: Source): void {
+    kernels.channelFlags.fill(CHANNEL_SILENT, firstChannel, firstChannel + speakers.length);
+}
