@@ -1,5 +1,9 @@
 export type Unsubscribe = () => void;
 
+export function combineUnsubscribes(unsubscribes: readonly Unsubscribe[]): Unsubscribe {
+    return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+}
+
 /** A list of listeners for one typed event. */
 export class Emitter<Event> {
     private listeners: Array<(event: Event) => void> = [];
