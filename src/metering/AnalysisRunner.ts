@@ -1,5 +1,5 @@
 import type { Source } from '@/stream/session';
-import { Emitter, type Unsubscribe } from '@/utility/Emitter';
+import { combineUnsubscribes, Emitter, type Unsubscribe } from '@/utility/Emitter';
 import type { Analysis, AnalysisContext, AnalysisDefinition } from './Analysis';
 
 interface StampedReading<Reading> {
@@ -18,6 +18,7 @@ interface Binding<Reading> {
 export class AnalysisRunner<Reading> {
     subscriberCount = 0;
     private readonly readings = new Emitter<Reading>();
+    private readonly failures = new Emitter<unknown>();
     private binding: Binding<Reading> | null = null;
     private firstChannel = 0;
     private queue: Array<StampedReading<Reading>> = [];
@@ -45,32 +46,35 @@ export class AnalysisRunner<Reading> {
     }
 
     /** A new subscriber gets the current reading at once, so that a frozen meter survives a resize. */
-    subscribe(listener: (reading: Reading) => void): Unsubscribe {
+    subscribe(listener: (reading: Reading) => void, onFailure: (error: unknown) => void): Unsubscribe {
+        const deliver = (reading: Reading): void => {
+            try {
+                listener(reading);
+            } catch (error) {
+                onFailure(error);
+            }
+        };
         if (this.current) {
-            listener(this.current.reading);
+            deliver(this.current.reading);
         }
         this.subscriberCount++;
-        const unsubscribe = this.readings.subscribe(listener);
-        return () => {
-            this.subscriberCount--;
-            unsubscribe();
-        };
+        return combineUnsubscribes([
+            this.readings.subscribe(deliver),
+            this.failures.subscribe(onFailure),
+            () => this.subscriberCount--,
+        ]);
     }
 
-    /** Processes the frame that starts at `startClock`. Intervals are aligned to the clock, whatever the frame sizes. */
+    /** Processes the frame that starts at `startClock`. An analysis that throws is stopped, and only its subscribers are affected. */
     process(startClock: number, sampleCount: number, delaySampleCount: number): void {
         if (!this.binding) {
             return;
         }
-        const { analysis, intervalSampleCount } = this.binding;
-        for (let offset = 0; offset < sampleCount;) {
-            const remainingInInterval = intervalSampleCount - (startClock + offset) % intervalSampleCount;
-            const count = Math.min(remainingInInterval, sampleCount - offset);
-            analysis.process(this.firstChannel, offset, count);
-            offset += count;
-            if (count === remainingInInterval) {
-                this.queue.push({ clock: startClock + offset, reading: analysis.read() });
-            }
+        try {
+            this.queueReadings(this.binding, startClock, sampleCount);
+        } catch (error) {
+            this.unbind();
+            this.failures.emit(error);
         }
 
         const dueClock = startClock + sampleCount - delaySampleCount;
@@ -85,6 +89,19 @@ export class AnalysisRunner<Reading> {
         if (this.current && !this.isCurrentDelivered) {
             this.isCurrentDelivered = true;
             this.readings.emit(this.current.reading);
+        }
+    }
+
+    /** Intervals are aligned to the clock, whatever the frame sizes. */
+    private queueReadings({ analysis, intervalSampleCount }: Binding<Reading>, startClock: number, sampleCount: number): void {
+        for (let offset = 0; offset < sampleCount;) {
+            const remainingInInterval = intervalSampleCount - (startClock + offset) % intervalSampleCount;
+            const count = Math.min(remainingInInterval, sampleCount - offset);
+            analysis.process(this.firstChannel, offset, count);
+            offset += count;
+            if (count === remainingInInterval) {
+                this.queue.push({ clock: startClock + offset, reading: analysis.read() });
+            }
         }
     }
 }

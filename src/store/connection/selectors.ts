@@ -1,0 +1,6 @@
+import type { RootState } from '..';
+
+/** The meters show a sender's last readings while no audio can arrive. */
+export function selectIsFrozen({ connection }: RootState): boolean {
+    return !connection.isDemo && connection.session !== null && connection.link.status !== 'live';
+}
