@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { makeMutable, type SharedValue } from 'react-native-reanimated';
+import type { MarkValue, ModuleContext, StartPainter } from '../types';
+
+interface Mark {
+    shared: SharedValue<MarkValue>;
+    /** Kept on this thread, because reading a shared value blocks on the UI thread. */
+    latest: MarkValue;
+}
+
+/** One shared value for each mark name. A mark that has not been set is the empty string. */
+export class Marks {
+    private readonly marks = new Map<string, Mark>();
+
+    get(name: string): SharedValue<MarkValue> {
+        return this.getMark(name).shared;
+    }
+
+    set(name: string, value: MarkValue): void {
+        const mark = this.getMark(name);
+        if (value !== mark.latest) {
+            mark.latest = value;
+            mark.shared.set(value);
+        }
+    }
+
+    clear(): void {
+        this.marks.forEach((_mark, name) => this.set(name, ''));
+    }
+
+    private getMark(name: string): Mark {
+        let mark = this.marks.get(name);
+        if (!mark) {
+            mark = { shared: makeMutable<MarkValue>(''), latest: '' };
+            this.marks.set(name, mark);
+        }
+        return mark;
+    }
+}
+
+/** Runs a painter while the board is on screen, restarting it when `context` or `viewState` changes. Marks move with no render. */
+export default function useMarks<ViewState>(startPainter: StartPainter<ViewState>, context: ModuleContext, viewState?: ViewState): Marks {
+    const [marks] = useState(() => new Marks());
+    const isFocused = useIsFocused();
+
+    // Marks drawn for another source, scale or size would be wrong under the new labels.
+    useEffect(() => () => marks.clear(), [marks, context]);
+
+    useEffect(() => {
+        return isFocused ? startPainter(context, (name, value) => marks.set(name, value), viewState) : undefined;
+    }, [startPainter, context, viewState, marks, isFocused]);
+
+    return marks;
+}

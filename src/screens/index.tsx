@@ -1,0 +1,68 @@
+import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { NavigationState } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import styled, { useTheme } from 'styled-components/native';
+import BoardIcon from '@/assets/icons/board.svg';
+import LayoutsIcon from '@/assets/icons/layouts.svg';
+import SourcesIcon from '@/assets/icons/sources.svg';
+import StandardsIcon from '@/assets/icons/standards.svg';
+import Icon, { type IconSource } from '@/components/Icon';
+import { Fill } from '@/components/Layout';
+import { FONTS } from '@/components/theme';
+import { type MessageKey, t } from '@/localisation';
+import Board from './Board';
+import StorageNotice from './Board/components/StorageNotice';
+import Header from './Header';
+import ConnectionBanner from './Header/components/ConnectionBanner';
+import Layouts from './Layouts';
+import Sources from './Sources';
+import Standards from './Standards';
+import type { TabParams } from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const Window = styled(SafeAreaView)`
+    flex: 1;
+    background-color: ${({ theme }) => theme.colours.background};
+`;
+
+function getTabOptions(title: MessageKey, icon: IconSource): BottomTabNavigationOptions {
+    return {
+        title: t(title),
+        tabBarIcon: ({ focused }) => <Icon source={icon} size={22} colour={focused ? 'accent' : 'textSecondary'} />,
+    };
+}
+
+/** One header stands above all four tabs. */
+function renderWindow({ state, children }: { state: NavigationState; children: ReactNode }): ReactElement {
+    const isBoardFocused = state.routes[state.index].name === 'Board';
+    return (
+        <Window edges={['top', 'left', 'right']}>
+            <Header isBoardFocused={isBoardFocused} />
+            <Fill role="main">
+                <ConnectionBanner isBoardFocused={isBoardFocused} />
+                <StorageNotice />
+                {children}
+            </Fill>
+        </Window>
+    );
+}
+
+export default function Tabs(): ReactElement {
+    const { colours } = useTheme();
+    const screenOptions: BottomTabNavigationOptions = {
+        headerShown: false,
+        tabBarInactiveTintColor: colours.textSecondary,
+        tabBarLabelStyle: { fontFamily: FONTS.medium, fontWeight: 'normal' },
+    };
+
+    return (
+        <Tab.Navigator layout={renderWindow} screenOptions={screenOptions}>
+            <Tab.Screen name="Board" component={Board} options={getTabOptions('tab-board', BoardIcon)} />
+            <Tab.Screen name="Sources" component={Sources} options={getTabOptions('tab-sources', SourcesIcon)} />
+            <Tab.Screen name="Layouts" component={Layouts} options={getTabOptions('tab-layouts', LayoutsIcon)} />
+            <Tab.Screen name="Standards" component={Standards} options={getTabOptions('tab-standards', StandardsIcon)} />
+        </Tab.Navigator>
+    );
+}

@@ -1,0 +1,6 @@
+export type TabParams = {
+    Board: undefined;
+    Sources: undefined;
+    Layouts: undefined;
+    Standards: undefined;
+};
