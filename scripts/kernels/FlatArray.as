@@ -1,15 +1,20 @@
 // AssemblyScript source: the base class of the typed arrays in the compiled kernels.
 //
 // AssemblyScript's own typed array points to a header that points to the elements, and the C compiler must reload that
-// header after every store. A FlatArray points straight at its elements. It therefore cannot share a buffer: there is
-// no `subarray` and no `buffer`.
+// header after every store. A FlatArray points straight at its elements. It therefore always spans its whole buffer:
+// there is no `subarray`.
 
-/** The length is stored in front of the elements. 16 bytes keep the allocator's alignment. */
+/** The byte length is stored in front of the elements. 16 bytes keep the allocator's alignment. */
 const HEADER_BYTES: usize = 16;
 
-function allocateElements<Element>(length: i32): usize {
-    const header = heap.alloc(HEADER_BYTES + (length as usize) * sizeof<Element>());
-    store<i32>(header, length);
+/** AssemblyScript has no overloads, so a constructor's `source` is a length or, if negative, another array's `buffer`. */
+function resolveElements<Element>(source: i32): usize {
+    if (source < 0) {
+        return -source as usize;
+    }
+    const byteLength = (source as usize) * sizeof<Element>();
+    const header = heap.alloc(HEADER_BYTES + byteLength);
+    store<usize>(header, byteLength);
     return header + HEADER_BYTES;
 }
 
@@ -24,7 +29,11 @@ abstract class FlatArray<Element, Value> {
     [key: number]: Value;
 
     @inline get length(): i32 {
-        return load<i32>(changetype<usize>(this) - HEADER_BYTES);
+        return load<i32>(changetype<usize>(this) - HEADER_BYTES) >> (alignof<Element>() as i32);
+    }
+
+    @inline get buffer(): i32 {
+        return -changetype<i32>(this);
     }
 
     @inline getAddress(index: i32): usize {

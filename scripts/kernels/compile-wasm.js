@@ -18,9 +18,9 @@ function generateArrayModule() {
     const subclasses = Object.entries(ARRAY_TYPES).map(([name, { element, value }]) => `
         @final @unmanaged
         class ${name} extends FlatArray<${element}, ${value}> {
-            constructor(length: i32) {
+            constructor(source: i32) {
                 super();
-                return changetype<${name}>(allocateElements<${element}>(length));
+                return changetype<${name}>(resolveElements<${element}>(source));
             }
 
             fill(value: ${value}, start: i32 = 0, end: i32 = i32.MAX_VALUE): ${name} {

@@ -14,7 +14,8 @@ async function measureLayout(binary, kernelExports) {
 
     const arrays = kernelExports.filter(({ arrayType }) => arrayType).map(({ name, arrayType }) => {
         const byteOffset = instance.exports[name].value;
-        return { name, type: arrayType, byteOffset, length: memory.getInt32(byteOffset - ARRAY_HEADER_BYTES, true) };
+        const byteLength = memory.getInt32(byteOffset - ARRAY_HEADER_BYTES, true);
+        return { name, type: arrayType, byteOffset, length: byteLength / globalThis[arrayType].BYTES_PER_ELEMENT };
     });
     return { arrays, memoryBytes: Math.ceil(heapEnd / WASM_PAGE_BYTES) * WASM_PAGE_BYTES };
 }
