@@ -8,6 +8,18 @@ import { FOLD_DOWN_SPEAKERS, getFoldDownChannel } from '@/dsp/loudness/foldDown'
 import { designRlbFilter, designShelfFilter } from '@/dsp/loudness/kWeighting';
 import { powerToLufs } from '@/dsp/loudness/lufs';
 import type { Speaker } from '@/stream/formats';
+import type { RecordCursor } from './RecordCursor';
+
+/** The part of one record that a pass played. */
+export interface PlayedSpan {
+    /** Samples from the record's start, `to` excluded. */
+    from: number;
+    to: number;
+    /** Samples in the whole record. */
+    length: number;
+    /** Whole records that the pass played before this one. */
+    preRollRecordCount: number;
+}
 
 /** What one pass measured of one record. Peaks are linear amplitudes. */
 export interface RecordMeasurement {
@@ -25,7 +37,12 @@ export interface RecordMeasurement {
 
 /** One loudness kernel, configured for the speakers of a source or for their 5.1 fold-down. */
 export class SourceMeter {
+    /** Index in `pcm` of the source's first channel. */
+    firstChannel = 0;
+    /** Whether this pass has processed samples since the last `readRecord`. */
+    hasUnreadSamples = false;
     private readonly handle: number;
+    private passStart = { record: 0, offset: 0 };
 
     constructor(private readonly kernels: Kernels, sampleRate: number, speakers: readonly Speaker[], isFoldDown: boolean) {
         const measuredSpeakers = isFoldDown ? FOLD_DOWN_SPEAKERS : speakers;
@@ -41,8 +58,10 @@ export class SourceMeter {
         this.handle = handle;
     }
 
-    startPass(sampleInSecond: number): void {
-        this.kernels.startLoudnessPass(this.handle, sampleInSecond);
+    startPass(cursor: RecordCursor): void {
+        this.passStart = { record: cursor.record, offset: cursor.offset };
+        this.hasUnreadSamples = false;
+        this.kernels.startLoudnessPass(this.handle, cursor.getSampleInSecond());
     }
 
     markSplice(): void {
@@ -53,12 +72,25 @@ export class SourceMeter {
         this.kernels.startLoudnessRecord(this.handle);
     }
 
-    process(firstChannel: number, offset: number, sampleCount: number): void {
-        this.kernels.processLoudness(this.handle, firstChannel, offset, sampleCount);
+    process(offset: number, sampleCount: number): void {
+        this.kernels.processLoudness(this.handle, this.firstChannel, offset, sampleCount);
+        this.hasUnreadSamples = true;
+    }
+
+    /** The part of the cursor's record that this meter has measured. */
+    getPlayedSpan({ record, offset, length }: RecordCursor): PlayedSpan {
+        const firstWholeRecord = this.passStart.record + (this.passStart.offset > 0 ? 1 : 0);
+        return {
+            from: record === this.passStart.record ? this.passStart.offset : 0,
+            to: offset,
+            length,
+            preRollRecordCount: Math.max(0, record - firstWholeRecord),
+        };
     }
 
     readRecord(): RecordMeasurement {
         this.kernels.readLoudnessRecord(this.handle);
+        this.hasUnreadSamples = false;
         const output = this.kernels.loudnessOutput;
         return {
             power: output[OUTPUT_POWER],

@@ -20,6 +20,15 @@ export interface MeasurementOptions {
     hasFoldDown: boolean;
 }
 
+export const DEFAULT_MEASUREMENT_OPTIONS: MeasurementOptions = {
+    mode: 'timecode',
+    isPaused: false,
+    inRecord: null,
+    outRecord: null,
+    dialogueSourceId: null,
+    hasFoldDown: false,
+};
+
 /** Figures of the stored programme between the in and out points. Loudness is in LUFS, and -Infinity without signal. */
 export interface ProgrammeFigures {
     integrated: number;
@@ -30,10 +39,10 @@ export interface ProgrammeFigures {
     /** dBTP. */
     truePeak: number;
     measuredSeconds: number;
-    /** Runs of audio lost on the way. */
+    /** Runs of audio lost on the way, or recorded while the source was absent. An earlier pass under a gap still counts. */
     gapCount: number;
     gapSeconds: number;
-    /** Time in the measured range that was never played. */
+    /** Time in the measured range that was never played. Without an in or out point the range includes the first source's programme. */
     unplayedSeconds: number;
     /** The sender saturated a sample, so the real peak is higher than `truePeak`. */
     isClipped: boolean;
@@ -72,6 +81,8 @@ export interface DialogueEstimate {
     loudness: number;
     /** Share of the measured time that holds dialogue, 0 to 1. */
     share: number;
+    /** Measured time of which the dialogue source has no record, or only a gap. The estimate is incomplete unless this is 0. */
+    unkeyedSeconds: number;
 }
 
 /** What screens may ask of the loudness measurement. An unknown `sourceId` answers as an empty programme. */
@@ -83,7 +94,10 @@ export interface LoudnessQueries {
     getExtent(sourceId: string): RecordRange | null;
     /** Summarises records `start` to `end`, `end` excluded. Cheapest for an aligned power-of-two span. */
     getHistoryColumn(sourceId: string, start: number, end: number): HistoryColumn;
-    /** Changes when stored records change anywhere but in the 3 s around the playhead: on a reset, an undo, a jump or a gap. */
+    /**
+     * Changes when stored records change anywhere but in the 3 s around the playhead: on a reset, an undo, a jump, a gap, or a new
+     * mode or session. Records dropped after 24 hours show only in `getExtent`.
+     */
     getHistoryRevision(): number;
     /** Counts of short-term values between the in and out points, in bins of HISTOGRAM_BIN_LU from HISTOGRAM_FLOOR_LUFS. */
     getHistogram(sourceId: string): ArrayLike<number>;
@@ -93,4 +107,6 @@ export interface LoudnessQueries {
     getDialogueEstimate(sourceId: string): DialogueEstimate | null;
     /** Figures of the first source folded down to 5.1; null when it is no wider than 5.1 or `hasFoldDown` is off. */
     getFoldDownFigures(): ProgrammeFigures | null;
+    /** True from a reset until it is undone or ten more minutes have been recorded. */
+    canUndoReset(): boolean;
 }
