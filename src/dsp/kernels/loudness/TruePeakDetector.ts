@@ -1,21 +1,15 @@
 import { CHANNEL_CLIPPED, CHANNEL_SILENT, MAX_SOURCE_CHANNELS, PCM_STRIDE } from '../limits';
 import { TRUE_PEAK_DELAY } from './constants';
-import { findInterpolatedPeak, TAP_COUNT } from './interpolator';
+import { findInterpolatedPeak, SignalBounds, TAP_COUNT } from './interpolator';
 
 const HISTORY_LENGTH: i32 = TAP_COUNT - 1;
 /** Each channel's history is followed by room for the first samples of the next block. */
 const OVERLAP_LENGTH: i32 = 2 * HISTORY_LENGTH;
 
-const samplePeaks: Float64Array = new Float64Array(MAX_SOURCE_CHANNELS);
-
-function findSamplePeak(samples: Float32Array, start: i32, sampleCount: i32): f64 {
-    let peak: f64 = 0;
-    for (let index: i32 = start; index < start + sampleCount; index++) {
-        const sample: f64 = samples[index];
-        const magnitude: f64 = Math.abs(sample);
-        peak = magnitude > peak ? magnitude : peak;
-    }
-    return peak;
+const overlapBounds: SignalBounds = new SignalBounds();
+const channelBounds: SignalBounds[] = [];
+for (let channel: i32 = 0; channel < MAX_SOURCE_CHANNELS; channel++) {
+    channelBounds.push(new SignalBounds());
 }
 
 class Peak {
@@ -32,6 +26,10 @@ class Peak {
             this.amplitude = amplitude;
             this.channel = channel;
         }
+    }
+
+    interpolate(samples: Float32Array, start: i32, windowCount: i32, bounds: SignalBounds, channel: i32): void {
+        this.raise(findInterpolatedPeak(samples, start, windowCount, bounds, this.amplitude), channel);
     }
 }
 
@@ -70,8 +68,9 @@ export class TruePeakDetector {
         for (let channel: i32 = 0; channel < this.channelCount; channel++) {
             const channelFlags: i32 = flags[firstChannel + channel];
             const start: i32 = (firstChannel + channel) * PCM_STRIDE + offset;
-            samplePeaks[channel] = (channelFlags & CHANNEL_SILENT) !== 0 ? 0 : findSamplePeak(samples, start, sampleCount);
-            this.peak.raise(samplePeaks[channel], channel);
+            const bounds: SignalBounds = channelBounds[channel];
+            bounds.measure(samples, start, (channelFlags & CHANNEL_SILENT) !== 0 ? 0 : sampleCount);
+            this.peak.raise(bounds.maxMagnitude, channel);
             this.isClipped = this.isClipped || (channelFlags & CHANNEL_CLIPPED) !== 0;
         }
         for (let channel: i32 = 0; channel < this.channelCount; channel++) {
@@ -88,14 +87,14 @@ export class TruePeakDetector {
         for (let index: i32 = 0; index < headCount; index++) {
             overlaps[overlapStart + HISTORY_LENGTH + index] = samples[start + index];
         }
-        const overlapPeak: f64 = findSamplePeak(overlaps, overlapStart, HISTORY_LENGTH + headCount);
-        const firstValid: i32 = Math.min(this.refillCount, headCount) as i32;
-        const firstOwn: i32 = Math.max(firstValid, Math.min(this.delayedCount, headCount)) as i32;
-        const peak: Peak = this.peak;
-        const delayedPeak: Peak = this.delayedPeak;
-        delayedPeak.raise(findInterpolatedPeak(overlaps, overlapStart + firstValid, firstOwn - firstValid, overlapPeak, delayedPeak.amplitude), channel);
-        peak.raise(findInterpolatedPeak(overlaps, overlapStart + firstOwn, headCount - firstOwn, overlapPeak, peak.amplitude), channel);
-        peak.raise(findInterpolatedPeak(samples, start, sampleCount - headCount, samplePeaks[channel], peak.amplitude), channel);
+        overlapBounds.measure(overlaps, overlapStart, HISTORY_LENGTH + headCount);
+
+        // The windows that reach into the history come first: those not yet refilled, then the previous record's, then this one's.
+        const validStart: i32 = overlapStart + (Math.min(this.refillCount, headCount) as i32);
+        const ownStart: i32 = Math.max(validStart, overlapStart + Math.min(this.delayedCount, headCount)) as i32;
+        this.delayedPeak.interpolate(overlaps, validStart, ownStart - validStart, overlapBounds, channel);
+        this.peak.interpolate(overlaps, ownStart, overlapStart + headCount - ownStart, overlapBounds, channel);
+        this.peak.interpolate(samples, start, sampleCount - headCount, channelBounds[channel], channel);
 
         for (let index: i32 = 0; index < HISTORY_LENGTH; index++) {
             const sourceIndex: i32 = sampleCount - HISTORY_LENGTH + index;
