@@ -8,14 +8,14 @@ async function measureLayout(binary, kernelExports) {
     const abort = (_message, _file, line) => {
         throw new Error(`A kernel aborted during start-up, at line ${line} of its source.`);
     };
-    const { instance } = await globalThis.WebAssembly.instantiate(binary, { env: { abort } });
+    const { instance } = await global.WebAssembly.instantiate(binary, { env: { abort } });
     const heapEnd = instance.exports.__new(0, 0);
     const memory = new DataView(instance.exports.memory.buffer);
 
     const arrays = kernelExports.filter(({ arrayType }) => arrayType).map(({ name, arrayType }) => {
         const byteOffset = instance.exports[name].value;
         const byteLength = memory.getInt32(byteOffset - ARRAY_HEADER_BYTES, true);
-        return { name, type: arrayType, byteOffset, length: byteLength / globalThis[arrayType].BYTES_PER_ELEMENT };
+        return { name, type: arrayType, byteOffset, length: byteLength / global[arrayType].BYTES_PER_ELEMENT };
     });
     return { arrays, memoryBytes: Math.ceil(heapEnd / WASM_PAGE_BYTES) * WASM_PAGE_BYTES };
 }

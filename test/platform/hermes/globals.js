@@ -1,5 +1,6 @@
 // Adds to Hermes 0.12 the globals that React Native 0.89 and its Hermes provide and that portable code may use.
 // Nothing that only Node or browsers have belongs here: no Buffer, crypto, structuredClone or WebAssembly.
+/* global globalThis */
 
 globalThis.global = globalThis;
 
@@ -45,7 +46,15 @@ globalThis.cancelAnimationFrame = clearTimeout;
 globalThis.queueMicrotask = (callback) => Promise.resolve().then(callback);
 
 const toBytes = (binaryText) => Uint8Array.from(binaryText, (character) => character.charCodeAt(0));
-const toBinaryText = (bytes) => Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
+
+function toBinaryText(bytes) {
+    const maxArgumentCount = 8192;
+    let text = '';
+    for (let offset = 0; offset < bytes.length; offset += maxArgumentCount) {
+        text += String.fromCharCode.apply(null, bytes.subarray(offset, offset + maxArgumentCount));
+    }
+    return text;
+}
 
 globalThis.atob ??= (text) => toBinaryText(require('base64-js').toByteArray(text));
 globalThis.btoa ??= (binaryText) => require('base64-js').fromByteArray(toBytes(binaryText));
@@ -62,7 +71,8 @@ globalThis.TextEncoder ??= class {
 
 globalThis.TextDecoder ??= class {
     decode(bytes) {
-        return decodeURIComponent(escape(toBinaryText(bytes)));
+        const binaryText = toBinaryText(bytes);
+        return /^[ -~]*$/.test(binaryText) ? binaryText : decodeURIComponent(escape(binaryText));
     }
 };
 
