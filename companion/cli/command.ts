@@ -9,6 +9,13 @@ export function sanitizeText(text: string): string {
     return text.replace(/[\p{Cc}\p{Zl}\p{Zp}\u202a-\u202e\u2066-\u2069]/gu, '\ufffd');
 }
 
+/** Notices go to standard error, so that they never mix with JSON. */
+export function printNotice(notice?: string): void {
+    if (notice) {
+        console.error(sanitizeText(notice));
+    }
+}
+
 /** npm runs a script in the package's root, and records the directory that the user was in as INIT_CWD. */
 export function resolveUserPath(path: string): string {
     // A shell does not always expand the tilde in `Label=~/file.wav`.

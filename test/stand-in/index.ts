@@ -42,7 +42,7 @@ export class StandIn {
     private readonly sockets = new Set<Socket>();
     private readonly mutedSourceIds = new Set<string>();
     private readonly allowedIds = new Set(SEAT_HOLDER_IDS);
-    private readonly waitingIds = new Set<string>();
+    private readonly approvalRequests = new Map<string, () => void>();
     private seatHolders: Socket[] = [];
     private defaultSignals: SessionSignals;
     /** Runs on while the transport is stopped, as a host's inputs do. */
@@ -57,7 +57,7 @@ export class StandIn {
         this.defaultSignals = createDefaultSignals(this.session);
         this.server = new SenderServer(kernels, this.session, {
             isAllowed: ({ id }) => !options.requiresApproval || this.allowedIds.has(id),
-            requestApproval: ({ id }) => this.waitingIds.add(id),
+            requestApproval: ({ id }) => new Promise((resolve) => this.approvalRequests.set(id, resolve)),
         });
         this.server.tcpServer.on('connection', (socket) => this.trackSocket(socket));
     }
@@ -135,8 +135,10 @@ export class StandIn {
     }
 
     allowWaitingReceivers() {
-        this.waitingIds.forEach((id) => this.allowedIds.add(id));
-        this.server.admitAllowedReceivers();
+        this.approvalRequests.forEach((resolve, receiverId) => {
+            this.allowedIds.add(receiverId);
+            resolve();
+        });
     }
 
     /** Produces `seconds` of audio as fast as the fastest receiver takes it. The last frames may still be in flight afterwards. */

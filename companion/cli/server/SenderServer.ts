@@ -23,8 +23,8 @@ export interface Receiver {
 
 export interface ApprovalPolicy {
     isAllowed(receiver: Receiver): boolean;
-    /** Called each time a receiver starts to wait. Once it is allowed, call `admitAllowedReceivers`. */
-    requestApproval(receiver: Receiver): void;
+    /** Called each time a receiver starts to wait. When it resolves, `isAllowed` is asked again. */
+    requestApproval(receiver: Receiver): Promise<void>;
 }
 
 /** The sender's side of docs/protocol.md. The caller makes `tcpServer` listen, and feeds it frames. */
@@ -73,15 +73,6 @@ export class SenderServer {
         this.sendPending();
     }
 
-    admitAllowedReceivers(): void {
-        for (const [connection, { receiver, resume }] of this.waiting) {
-            if (this.approval.isAllowed(receiver)) {
-                this.waiting.delete(connection);
-                this.assignSeat(connection, receiver.id, resume);
-            }
-        }
-    }
-
     async close(): Promise<void> {
         clearInterval(this.heartbeatTimer);
         this.connections.forEach((connection) => connection.close());
@@ -108,7 +99,16 @@ export class SenderServer {
         } else {
             this.waiting.set(connection, { receiver, resume: hello.resume });
             connection.sendControl({ type: 'waiting', senderId });
-            this.approval.requestApproval(receiver);
+            this.approval.requestApproval(receiver).then(() => this.admitAllowedReceivers());
+        }
+    }
+
+    private admitAllowedReceivers(): void {
+        for (const [connection, { receiver, resume }] of this.waiting) {
+            if (this.approval.isAllowed(receiver)) {
+                this.waiting.delete(connection);
+                this.assignSeat(connection, receiver.id, resume);
+            }
         }
     }
 
