@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import styled from 'styled-components/native';
+import useMarks from '../shared/useMarks';
+import type { ModuleViewProps } from '../types';
+import { getSpectrogramGeometry, TILE_COLUMNS, TILE_SLOT_COUNT } from './geometry';
+import { startPainter, TILE_SLOTS } from './painter';
+import Scales from './Scales';
+import Tile from './Tile';
+
+const RING_COLUMNS = TILE_SLOT_COUNT * TILE_COLUMNS;
+
+const Viewport = styled.View`
+    position: absolute;
+    border-radius: 3px;
+    background-color: ${({ theme }) => theme.heatMap[0]};
+    overflow: hidden;
+    pointer-events: none;
+`;
+
+const styles = StyleSheet.create({
+    // A browser repaints a transformed element unless it is told to expect the change.
+    strip: { position: 'absolute', height: '100%', ...Platform.select({ web: { willChange: 'transform' } }) },
+});
+
+export default function Spectrogram({ context }: ModuleViewProps): ReactElement | null {
+    const marks = useMarks(startPainter, context);
+    const geometry = getSpectrogramGeometry(context);
+    const { plot, columnWidth } = geometry;
+
+    const newestColumn = marks.get('newest-column');
+    // The strip's origin follows the audio in jumps: transforms are single precision, and a day is millions of points.
+    const originColumn = useDerivedValue(() => (Math.floor(Number(newestColumn.get()) / RING_COLUMNS) - 1) * RING_COLUMNS);
+    const scrollStyle = useAnimatedStyle(() => ({
+        transform: [{ translateX: plot.width - (Number(newestColumn.get()) - originColumn.get()) * columnWidth }],
+    }));
+
+    if (plot.width < 1 || plot.height < 1) {
+        return null;
+    }
+    return (
+        <>
+            <Viewport aria-hidden style={{ left: plot.x, width: plot.width, height: plot.height }}>
+                <Animated.View style={[styles.strip, { width: 2 * RING_COLUMNS * columnWidth }, scrollStyle]} testID="spectrogram-strip">
+                    {TILE_SLOTS.map((names) => (
+                        <Tile key={names.firstColumn} marks={marks} names={names} geometry={geometry} originColumn={originColumn} />
+                    ))}
+                </Animated.View>
+            </Viewport>
+            <Scales context={context} geometry={geometry} />
+        </>
+    );
+}
