@@ -1,7 +1,7 @@
 import { nanoid } from 'nanoid/non-secure';
 import { STANDARDS } from '@/metering/delivery/standards';
 import type { AppThunk } from '..';
-import { replaceBoard, setActiveLayout } from '../board';
+import { type BoardSnapshot, replaceBoard, setActiveLayout } from '../board';
 import { DEFAULT_MODULE_SETTINGS } from '../board/defaults';
 import type { BoardContent, BoardModule } from '../board/types';
 import { setLayouts, upsertLayout } from '.';
@@ -36,14 +36,15 @@ export const storeLayout = (layout: Layout): AppThunk<Layout> => (dispatch, getS
     return dispatch(upsertLayout({ ...layout, name: createUniqueName(layout.name, usedKeys) })).payload;
 };
 
-/** A standard that this release does not have leaves the active one as it is. */
-export const recallLayout = (layout: Layout): AppThunk => (dispatch, getState) => {
+/** Returns the board that it replaced. A standard that this release does not have leaves the active one as it is. */
+export const recallLayout = (layout: Layout): AppThunk<BoardSnapshot> => (dispatch, getState) => {
     const { board } = getState();
     dispatch(replaceBoard({
         modules: layout.modules.map((module) => keepCurrentSource(module, board.modules)),
         standardId: isKnownStandard(layout.standardId) ? layout.standardId : board.standardId,
         activeLayoutId: layout.id,
     }));
+    return board;
 };
 
 export const saveBoardAs = (name: string): AppThunk => (dispatch, getState) => {
