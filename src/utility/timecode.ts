@@ -1,6 +1,6 @@
 import type { FrameRate, Session } from '@/stream/session';
 
-type TimecodeClock = Pick<Session, 'sampleRate' | 'frameRate' | 'startOffset'>;
+export type TimecodeClock = Pick<Session, 'sampleRate' | 'frameRate' | 'startOffset'>;
 
 const SECONDS_PER_DAY = 86400;
 

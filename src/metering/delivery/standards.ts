@@ -21,7 +21,7 @@ const standardSchema = targetSchema.extend({
     /** A limit on the level-gated loudness, in addition to a dialogue-gated target. */
     maxProgrammeLufs: z.number().optional(),
     /** Advisory: it never fails a mix. */
-    lraGuideLu: z.strictObject({ minimum: z.number(), maximum: z.number() }).optional(),
+    lraGuideLu: z.strictObject({ minimum: z.number().optional(), maximum: z.number() }).optional(),
     /** The level-gated target that replaces the dialogue-gated one when there is little dialogue. */
     sparseDialogueTarget: targetSchema.optional(),
     /** The level-gated target that replaces the dialogue-gated one for a stereo or mono mix. */
@@ -36,8 +36,9 @@ const standardSchema = targetSchema.extend({
     /** Rules that the verdict does not apply. */
     note: z.string().optional(),
     source: z.string(),
-    /** When the source stated these figures. */
     sourceDate: z.string(),
+    /** Whether the figures were read in the publisher's document, in a third party's account, or are not published at all. */
+    evidence: z.enum(['publisher', 'secondary', 'observed']),
 });
 
 export type Standard = z.infer<typeof standardSchema>;
@@ -49,4 +50,12 @@ export const DEFAULT_STANDARD_ID = STANDARDS[0].id;
 /** A layout saved by a later release may name a standard that this one lacks; it gets the default. */
 export function getStandard(id: string): Standard {
     return STANDARDS.find((standard) => standard.id === id) ?? STANDARDS[0];
+}
+
+/** The rules of `standard` for a mix of `channelCount` channels. */
+export function resolveStandard(standard: Standard, channelCount: number): Standard {
+    if (!standard.stereoTarget || channelCount > 2) {
+        return standard;
+    }
+    return { ...standard, ...standard.stereoTarget, gating: 'level', maxProgrammeLufs: undefined };
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 /** The label finds the source when its id has changed. */
 const sourceReferenceSchema = z.object({ id: z.string(), label: z.string() });
 
-/** Pause and the in and out points belong to one programme, so they are not here: see useProgrammeState. */
+/** Pause and the in and out points belong to one programme, so they are not here: see MeasurementControl. */
 export const loudnessSchema = z.object({
     mode: z.enum(['timecode', 'continuous']).default('timecode'),
     /** `automatic` takes the stem that is labelled or grouped as dialogue. */

@@ -1,0 +1,63 @@
+import type { ProgrammeFigures } from '../loudness/types';
+import { isWiderThanReRender, type Mix } from './mix';
+import type { Standard } from './standards';
+
+export const SPARSE_DIALOGUE_PERCENT = 15;
+
+/** How the judged loudness was measured. */
+type Method = 'programme' | 'dialogue' | 'sparseDialogue' | 'reRender' | 'foldDown';
+
+/** Why the loudness that a standard is defined on cannot be measured. */
+export type MissingInput = 'dialogueStem' | 'dialogue' | 'reRender';
+
+/** The measurement that a standard judges, and the target that applies to it. */
+export interface Basis {
+    method: Method;
+    /** LUFS; null when `missingInput` is set. */
+    loudness: number | null;
+    missingInput?: MissingInput;
+    targetLufs: number;
+    toleranceLu: number;
+    /** Every limit other than the target is judged on these. */
+    figures: ProgrammeFigures;
+    isEstimate: boolean;
+    /** Rounded as displayed. */
+    dialoguePercent?: number;
+}
+
+function selectDialogueBasis(programme: Basis, standard: Standard, mix: Mix): Basis {
+    const dialogue = mix.getDialogue();
+    if (!dialogue) {
+        return { ...programme, method: 'dialogue', loudness: null, missingInput: 'dialogueStem' };
+    }
+    const dialoguePercent = Math.round(dialogue.share * 100);
+    // Time that the dialogue stem missed has to be played again, like time that the mix missed.
+    const figures = { ...mix.figures, unplayedSeconds: mix.figures.unplayedSeconds + dialogue.unkeyedSeconds };
+    const estimate = { ...programme, figures, isEstimate: true, dialoguePercent };
+    if (standard.sparseDialogueTarget && dialoguePercent < SPARSE_DIALOGUE_PERCENT) {
+        return { ...estimate, ...standard.sparseDialogueTarget, method: 'sparseDialogue' };
+    }
+    if (dialogue.loudness === -Infinity) {
+        return { ...programme, method: 'dialogue', loudness: null, missingInput: 'dialogue' };
+    }
+    return { ...estimate, method: 'dialogue', loudness: dialogue.loudness };
+}
+
+function selectReRenderBasis(programme: Basis, mix: Mix): Basis {
+    const reRender = mix.getReRender();
+    if (!reRender) {
+        return { ...programme, method: 'reRender', loudness: null, missingInput: 'reRender' };
+    }
+    const { figures, isFoldDown } = reRender;
+    return { ...programme, method: isFoldDown ? 'foldDown' : 'reRender', loudness: figures.integrated, figures, isEstimate: isFoldDown };
+}
+
+export function selectBasis(standard: Standard, mix: Mix): Basis {
+    const { figures } = mix;
+    const { targetLufs, toleranceLu } = standard;
+    const programme: Basis = { method: 'programme', loudness: figures.integrated, targetLufs, toleranceLu, figures, isEstimate: false };
+    if (standard.gating === 'dialogue') {
+        return selectDialogueBasis(programme, standard, mix);
+    }
+    return standard.usesReRender && isWiderThanReRender(mix.channelCount) ? selectReRenderBasis(programme, mix) : programme;
+}

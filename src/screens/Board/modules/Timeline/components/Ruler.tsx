@@ -1,0 +1,37 @@
+import { Fragment, type ReactElement } from 'react';
+import { Line } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
+import type { TimecodeClock } from '@/utility/timecode';
+import Layer from '../../shared/Layer';
+import ScaleLabel from '../../shared/ScaleLabel';
+import { getRecordX, type Projection, type TimelineGeometry } from '../geometry';
+import { listRulerTicks } from '../ruler';
+import type { Viewport } from '../viewport';
+
+interface RulerProps {
+    geometry: TimelineGeometry;
+    projection: Projection;
+    viewport: Viewport;
+    clock: TimecodeClock;
+}
+
+const TICK_SPACING_EM = 6;
+const TICK_LENGTH = 4;
+
+export default function Ruler({ geometry, projection, viewport, clock }: RulerProps): ReactElement {
+    const { colours } = useTheme();
+    const { fontSize, plotLeft, plotWidth, plotHeight, histogramLeft, histogramWidth, rulerHeight } = geometry;
+    return (
+        <Layer y={plotHeight} width={histogramLeft + histogramWidth} height={rulerHeight}>
+            {listRulerTicks(viewport, clock, plotWidth / (fontSize * TICK_SPACING_EM)).map(({ record, label }) => {
+                const x = plotLeft + getRecordX(projection, record);
+                return (
+                    <Fragment key={record}>
+                        <Line x1={x} x2={x} y1={plotHeight} y2={plotHeight + TICK_LENGTH} stroke={colours.gridStrong} />
+                        <ScaleLabel x={x} y={plotHeight + (rulerHeight + TICK_LENGTH) / 2} fontSize={fontSize}>{label}</ScaleLabel>
+                    </Fragment>
+                );
+            })}
+        </Layer>
+    );
+}

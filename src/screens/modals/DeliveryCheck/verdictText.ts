@@ -1,0 +1,107 @@
+import { t } from '@/localisation';
+import { type Basis, SPARSE_DIALOGUE_PERCENT } from '@/metering/delivery/basis';
+import type { Check } from '@/metering/delivery/checks';
+import type { Outcome, Verdict } from '@/metering/delivery/verdict';
+import { formatDuration } from '@/utility/formatDuration';
+import { formatLevel, formatSignedNumber } from '@/utility/formatNumber';
+
+export interface VerdictText {
+    outcome: Outcome;
+    title: string;
+    detail: string;
+}
+
+/** The names of the sources that the user nominated; empty when there is none. */
+export interface RoleNames {
+    dialogue: string;
+    reRender: string;
+}
+
+function formatAmount(difference: number): string {
+    return formatLevel(Math.abs(difference));
+}
+
+function describeOutcome({ outcome, advice }: Verdict): string {
+    if (outcome !== 'playback') {
+        return t(`verdict-${outcome}`);
+    }
+    const gainDb = advice?.playbackGainDb ?? 0;
+    if (gainDb === 0) {
+        return t('verdict-unchanged');
+    }
+    return t(gainDb > 0 ? 'verdict-turned-up' : 'verdict-turned-down', { amount: formatAmount(gainDb) });
+}
+
+function describeFailure({ name, excess }: Check, { basis, advice }: Verdict): string {
+    if (name === 'loudness') {
+        return t(excess > 0 ? 'verdict-too-loud' : 'verdict-too-quiet', { amount: formatAmount(advice?.gainDb ?? excess) });
+    }
+    if (name === 'truePeak' && basis.figures.isClipped) {
+        return t('verdict-clipped');
+    }
+    return t('verdict-over', { name: t(`delivery-check-${name}`), amount: formatAmount(excess), unit: name === 'truePeak' ? 'dB' : 'LU' });
+}
+
+function describeReason(verdict: Verdict): string {
+    const { outcome, basis, checks } = verdict;
+    const failures = checks.filter(({ status }) => status === 'fail');
+    if (failures.length > 0) {
+        return failures.map((failure) => describeFailure(failure, verdict)).join(' · ');
+    }
+    if (basis.missingInput) {
+        return t(`verdict-missing-${basis.missingInput}`);
+    }
+    const { gapCount } = basis.figures;
+    switch (outcome) {
+        case 'empty':
+            return t('verdict-detail-empty');
+        case 'playback':
+            return t('verdict-detail-playback', { target: formatSignedNumber(basis.targetLufs) });
+        case 'incomplete':
+            return gapCount > 0 ? t('verdict-detail-gaps', { count: gapCount }) : t('verdict-detail-unplayed');
+        default:
+            return t('verdict-detail-pass');
+    }
+}
+
+export function describeVerdict(verdict: Verdict): VerdictText {
+    const { outcome, basis } = verdict;
+    const title = describeOutcome(verdict);
+    const isEstimate = basis.isEstimate && outcome !== 'empty';
+    return { outcome, title: isEstimate ? t('verdict-estimate', { title }) : title, detail: describeReason(verdict) };
+}
+
+/** The gain that reaches the target, and what it leaves for true peak. */
+export function describeAdvice({ advice, basis }: Verdict): { gain: string; headroom: string } | null {
+    if (!advice) {
+        return null;
+    }
+    const { gainDb, headroomDb } = advice;
+    const values = { amount: formatAmount(gainDb), target: formatSignedNumber(basis.targetLufs) };
+    const gain = gainDb === 0 ? t('delivery-gain-none', values) : t(gainDb > 0 ? 'delivery-gain-up' : 'delivery-gain-down', values);
+    if (headroomDb === null) {
+        return { gain, headroom: t('delivery-headroom-unknown') };
+    }
+    return { gain, headroom: t(headroomDb < 0 ? 'delivery-headroom-over' : 'delivery-headroom', { amount: formatAmount(headroomDb) }) };
+}
+
+function describeMethod({ method, missingInput, dialoguePercent = 0 }: Basis, roleNames: RoleNames): string | null {
+    if (missingInput === 'dialogueStem') {
+        return t('delivery-method-missing-dialogueStem');
+    }
+    if (missingInput || method === 'programme') {
+        return null;
+    }
+    const stem = method === 'reRender' ? roleNames.reRender : roleNames.dialogue;
+    return t(`delivery-method-${method}`, { stem, percent: dialoguePercent, threshold: SPARSE_DIALOGUE_PERCENT });
+}
+
+/** Sentences on what makes the figures an estimate or incomplete. */
+export function listCaveats(basis: Basis, roleNames: RoleNames): string[] {
+    const { gapCount, gapSeconds, unplayedSeconds } = basis.figures;
+    return [
+        describeMethod(basis, roleNames),
+        gapCount > 0 ? t('delivery-coverage-gaps', { count: gapCount, duration: formatDuration(gapSeconds) }) : null,
+        unplayedSeconds > 0 ? t('delivery-coverage-unplayed', { duration: formatDuration(unplayedSeconds) }) : null,
+    ].filter((caveat) => caveat !== null);
+}
