@@ -5,7 +5,7 @@ import path from 'node:path';
 import { transformSync } from '@babel/core';
 import { build } from 'esbuild';
 
-const BINARY_DIRECTORY = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[process.platform as string];
+export const HERMES_BINARY_DIRECTORY = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[process.platform as string];
 
 /** Bundles `entryFile` into one script for Hermes. The script sees `input`, which must be JSON, as the constant `HERMES_INPUT`. */
 export async function bundleForHermes(entryFile: string, input: unknown = null): Promise<string> {
@@ -40,7 +40,7 @@ export async function bundleForHermes(entryFile: string, input: unknown = null):
  * Rejects with Hermes' message if the script throws.
  */
 export async function runOnHermes(entryFile: string, input: unknown = null): Promise<string> {
-    const hermes = path.join(path.dirname(require.resolve('hermes-engine-cli/package.json')), `${BINARY_DIRECTORY}/hermes`);
+    const hermes = path.join(path.dirname(require.resolve('hermes-engine-cli/package.json')), `${HERMES_BINARY_DIRECTORY}/hermes`);
     const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'cupola-hermes-'));
     try {
         const bundleFile = path.join(directory, 'bundle.js');
