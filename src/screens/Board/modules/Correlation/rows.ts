@@ -1,0 +1,29 @@
+import type { DisplayedSource } from '@/store/stems/types';
+import { findSpeakerPairs, type SpeakerPair } from '@/stream/speakerPairs';
+import type { ModuleContext } from '../types';
+
+/** Sources that are summed and downmixed to stereo: the stems of `group`, or one source when `group` is empty. */
+export interface DownmixRow {
+    group: string;
+    sources: DisplayedSource[];
+}
+
+export type CorrelationRow = SpeakerPair | DownmixRow;
+
+/** The module's input, then each stem group. A stem in no group has a row of its own. */
+export function getDownmixRows({ source: input, sources }: ModuleContext): DownmixRow[] {
+    const rows: DownmixRow[] = [{ group: '', sources: [input] }];
+    for (const stem of sources.filter(({ role }) => role === 'stem')) {
+        const groupRow = rows.find(({ group }) => group !== '' && group === stem.group);
+        if (groupRow) {
+            groupRow.sources.push(stem);
+        } else if (stem.group !== '' || stem.id !== input.id) {
+            rows.push({ group: stem.group, sources: [stem] });
+        }
+    }
+    return rows;
+}
+
+export function getRows(context: ModuleContext): CorrelationRow[] {
+    return context.settings.correlationRows === 'groups' ? getDownmixRows(context) : findSpeakerPairs(context.source.speakers);
+}

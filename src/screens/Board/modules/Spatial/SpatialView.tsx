@@ -1,0 +1,77 @@
+import { type ReactElement, useState } from 'react';
+import { type AccessibilityActionEvent, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import styled, { useTheme } from 'styled-components/native';
+import resetIcon from '@/assets/icons/reset.svg';
+import Button from '@/components/Button';
+import { t } from '@/localisation';
+import { clamp } from '@/utility/clamp';
+import useMarks from '../shared/useMarks';
+import type { ModuleViewProps } from '../types';
+import { DEFAULT_ORIENTATION, turnCamera } from './camera';
+import DirectionReadout from './DirectionReadout';
+import { layOutRoom } from './geometry';
+import { startPainter } from './painter';
+import RoomScene from './RoomScene';
+
+const DEGREES_PER_POINT = 0.5;
+/** A drag turns the room once it has moved this far sideways. One that starts vertically scrolls the board. */
+const ACTIVATION_DISTANCE = 6;
+const ACCESSIBILITY_STEP_DEGREES = 30;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+const ResetCorner = styled.View`
+    position: absolute;
+    top: 0px;
+    right: 0px;
+`;
+
+export default function SpatialView({ context }: ModuleViewProps): ReactElement {
+    const { width, height, detail, settings } = context;
+    const { palette } = useTheme();
+    const [orientation, setOrientation] = useState(DEFAULT_ORIENTATION);
+    const marks = useMarks(startPainter, context, orientation);
+    const readoutFontSize = clamp(Math.round(Math.min(width, height) / 16), 13, 32);
+
+    const pan = usePanGesture({
+        runOnJS: true,
+        activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+        onUpdate: ({ changeX, changeY }) => {
+            setOrientation((current) => turnCamera(current, changeX * DEGREES_PER_POINT, changeY * DEGREES_PER_POINT));
+        },
+    });
+    const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent): void => {
+        setOrientation(turnCamera(orientation, (nativeEvent.actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP_DEGREES, 0));
+    };
+
+    return (
+        <>
+            <GestureDetector gesture={pan} touchAction="pan-y">
+                <View
+                    accessible
+                    role="slider"
+                    aria-label={t('spatial-turn')}
+                    aria-valuemin={0}
+                    aria-valuemax={360}
+                    aria-valuenow={Math.round(orientation.yaw)}
+                    accessibilityActions={ACCESSIBILITY_ACTIONS}
+                    onAccessibilityAction={handleAccessibilityAction}
+                    style={{ width, height }}
+                >
+                    <RoomScene room={layOutRoom(context, orientation)} marks={marks} colour={palette[settings.colourIdx]} />
+                </View>
+            </GestureDetector>
+            {detail === 'full' && (
+                <>
+                    <DirectionReadout marks={marks} angle="azimuth" side="left" fontSize={readoutFontSize} />
+                    <DirectionReadout marks={marks} angle="elevation" side="right" fontSize={readoutFontSize} />
+                </>
+            )}
+            {orientation !== DEFAULT_ORIENTATION && (
+                <ResetCorner>
+                    <Button isIconOnly variant="plain" icon={resetIcon} title={t('spatial-reset')} onPress={() => setOrientation(DEFAULT_ORIENTATION)} />
+                </ResetCorner>
+            )}
+        </>
+    );
+}

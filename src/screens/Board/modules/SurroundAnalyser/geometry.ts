@@ -1,0 +1,46 @@
+import { type DirectionalSpeaker, getDirectionalSpeakers } from '@/dsp/spatial/directions';
+import { clamp } from '@/utility/clamp';
+import { getPolarPoint, layOutPlanView, type PlanView } from '../shared/room/planView';
+import { formatPolyline } from '../shared/room/shapes';
+import type { ModuleContext } from '../types';
+
+export interface AnalyserLayout extends PlanView {
+    earLevelSpeakers: DirectionalSpeaker[];
+    heightSpeakers: DirectionalSpeaker[];
+    /** The bezel runs from here to `wallRadius`. */
+    bezelInnerRadius: number;
+}
+
+const RING_STEPS_DB = [1, 2, 3, 6, 12, 24, 48];
+const MIN_RING_SPACING = 17;
+
+function getBezelWidth(wallRadius: number): number {
+    return clamp(Math.round(wallRadius / 15), 4, 16);
+}
+
+export function layOutAnalyser(context: ModuleContext): AnalyserLayout {
+    const view = layOutPlanView(context, (wallRadius) => wallRadius - Math.round(getBezelWidth(wallRadius) * 1.5));
+    const speakers = getDirectionalSpeakers(context.source.speakers);
+    return {
+        ...view,
+        earLevelSpeakers: speakers.filter(({ isHeight }) => !isHeight),
+        heightSpeakers: speakers.filter(({ isHeight }) => isHeight),
+        bezelInnerRadius: view.wallRadius - getBezelWidth(view.wallRadius),
+    };
+}
+
+/** Rings at round levels between the centre, which is the bottom of the scale, and the rim. The outermost is first. */
+export function getLevelRings({ settings }: ModuleContext, { unitRadius }: AnalyserLayout): Array<{ levelDb: number; radius: number }> {
+    const { scaleMinDb, scaleMaxDb } = settings;
+    const pointsPerDb = unitRadius / (scaleMaxDb - scaleMinDb);
+    const stepDb = RING_STEPS_DB.find((step) => step * pointsPerDb >= MIN_RING_SPACING) ?? Math.max(...RING_STEPS_DB);
+    const outermostDb = Math.floor(scaleMaxDb / stepDb) * stepDb;
+    return Array.from({ length: Math.ceil((outermostDb - scaleMinDb) / stepDb) }, (_value, index) => outermostDb - index * stepDb)
+        .map((levelDb) => ({ levelDb, radius: (levelDb - scaleMinDb) * pointsPerDb }))
+        .filter(({ radius }) => radius > MIN_RING_SPACING / 2 && radius < unitRadius - MIN_RING_SPACING / 2);
+}
+
+/** A line from the listener to each ear-level speaker. */
+export function formatSpokes({ centre, unitRadius, earLevelSpeakers }: AnalyserLayout): string {
+    return earLevelSpeakers.map(({ azimuth }) => formatPolyline([centre, getPolarPoint(centre, unitRadius, azimuth)])).join('');
+}

@@ -1,0 +1,53 @@
+import { type CorrelationReading, definePairCorrelation } from '@/metering/spatial/correlation';
+import { type FieldReading, soundFieldAnalysis } from '@/metering/spatial/soundField';
+import { combineUnsubscribes, type Unsubscribe } from '@/utility/Emitter';
+import { createLampPainter } from '../shared/room/lampPainter';
+import { getLevelFraction } from '../shared/room/levelScale';
+import { projectFromAbove } from '../shared/room/planView';
+import { formatDisc } from '../shared/room/shapes';
+import type { ModuleContext, SetMark, StartPainter } from '../types';
+import { createBezelSegments } from './bezel';
+import { createPolygonFormatter } from './energyPolygon';
+import { type AnalyserLayout, layOutAnalyser } from './geometry';
+
+function startFieldPainter(context: ModuleContext, layout: AnalyserLayout, setMark: SetMark): Unsubscribe {
+    const { settings, source } = context;
+    const { centre, unitRadius } = layout;
+    const formatEarLevelPolygon = createPolygonFormatter(layout.earLevelSpeakers, centre);
+    const formatHeightPolygon = createPolygonFormatter(layout.heightSpeakers, centre);
+    const centroidRadius = 2.5 + unitRadius / 50;
+
+    return context.subscribe(source.id, soundFieldAnalysis, ({ channelPowers, snapshots }: FieldReading) => {
+        const channelRadii = channelPowers.map((power) => unitRadius * getLevelFraction(power, settings));
+        setMark('ear-level-polygon', formatEarLevelPolygon(channelRadii));
+        setMark('height-polygon', formatHeightPolygon(channelRadii));
+
+        const { totalPower, energyVector } = snapshots[0];
+        const hasSignal = getLevelFraction(totalPower, settings) > 0;
+        setMark('centroid', hasSignal ? formatDisc(projectFromAbove(centre, unitRadius, energyVector), centroidRadius) : '');
+    });
+}
+
+function startBezelPainter(context: ModuleContext, layout: AnalyserLayout, setMark: SetMark): Unsubscribe {
+    const segments = createBezelSegments(layout);
+    const definition = definePairCorrelation(segments.map(({ channels }) => channels));
+
+    return context.subscribe(context.source.id, definition, ({ correlations }: CorrelationReading) => {
+        const values = correlations.map((correlation) => correlation?.value ?? 0);
+        setMark('in-phase', segments.map((segment, index) => segment.formatInPhase(Math.max(0, values[index]))).join(''));
+        setMark('out-of-phase', segments.map((segment, index) => segment.formatOutOfPhase(Math.max(0, -values[index]))).join(''));
+    });
+}
+
+export const startPainter: StartPainter = (context, setMark) => {
+    const { settings, source } = context;
+    const layout = layOutAnalyser(context);
+    const unsubscribes = [startFieldPainter(context, layout, setMark)];
+    if (settings.partAlpha.glyphs !== 'hidden') {
+        unsubscribes.push(context.subscribe(source.id, soundFieldAnalysis, createLampPainter(layout.glyphs, settings, setMark)));
+    }
+    if (settings.partAlpha.phase !== 'hidden') {
+        unsubscribes.push(startBezelPainter(context, layout, setMark));
+    }
+    return combineUnsubscribes(unsubscribes);
+};

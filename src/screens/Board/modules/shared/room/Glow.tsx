@@ -1,0 +1,39 @@
+import { type ReactElement, useId } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import type { Marks } from '../useMarks';
+import type { Point } from './shapes';
+
+interface GlowProps {
+    marks: Marks;
+    /** The mark that holds the brightness, from 0 to 1. */
+    name: string;
+    centre: Point;
+    diameter: number;
+    colour: string;
+}
+
+/** Offset and opacity of a falloff that looks like light. */
+const FALLOFF = [[0, 0.95], [0.12, 0.7], [0.3, 0.36], [0.5, 0.16], [0.75, 0.04], [1, 0]];
+
+const styles = StyleSheet.create({ glow: { position: 'absolute', pointerEvents: 'none' } });
+
+/** A pool of light. It is drawn once, and only its View's opacity changes, which costs a tablet no redraw. */
+export default function Glow({ marks, name, centre, diameter, colour }: GlowProps): ReactElement {
+    const gradientId = useId();
+    const brightness = marks.get(name);
+    const animatedStyle = useAnimatedStyle(() => ({ opacity: Number(brightness.get()) }));
+    return (
+        <Animated.View aria-hidden testID={name} style={[styles.glow, { left: centre.x - diameter / 2, top: centre.y - diameter / 2 }, animatedStyle]}>
+            <Svg width={diameter} height={diameter}>
+                <Defs>
+                    <RadialGradient id={gradientId}>
+                        {FALLOFF.map(([offset, opacity]) => <Stop key={offset} offset={offset} stopColor={colour} stopOpacity={opacity} />)}
+                    </RadialGradient>
+                </Defs>
+                <Rect width={diameter} height={diameter} fill={`url(#${gradientId})`} />
+            </Svg>
+        </Animated.View>
+    );
+}
