@@ -4,7 +4,8 @@ import { t } from '@/localisation';
 import { getStandard } from '@/metering/delivery/standards';
 import { useAppDispatch } from '@/store';
 import { replaceBoard } from '@/store/board';
-import { isKnownStandard, recallLayout } from '@/store/layouts/actions';
+import { isKnownStandard } from '@/store/board/isKnownStandard';
+import { recallLayout } from '@/store/layouts/actions';
 import type { Layout } from '@/store/layouts/types';
 
 function describeRecall({ name, standardId }: Layout, previousStandardId: string): string {

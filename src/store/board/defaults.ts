@@ -4,6 +4,7 @@ import { type ModuleSettings, READOUTS } from './types';
 export const MASTER_SOURCE_ID = 'master';
 export const DEMO_SOURCE_ID = 'demo';
 
+/** Part of the stored format, which omits these values: changing one needs a migration. */
 export const DEFAULT_MODULE_SETTINGS: ModuleSettings = {
     sourceId: MASTER_SOURCE_ID,
     sourceLabel: '',

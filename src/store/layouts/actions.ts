@@ -1,8 +1,8 @@
 import { nanoid } from 'nanoid/non-secure';
-import { STANDARDS } from '@/metering/delivery/standards';
 import type { AppThunk } from '..';
 import { type BoardSnapshot, replaceBoard, setActiveLayout } from '../board';
 import { DEFAULT_MODULE_SETTINGS } from '../board/defaults';
+import { isKnownStandard } from '../board/isKnownStandard';
 import type { BoardContent, BoardModule } from '../board/types';
 import { setLayouts, upsertLayout } from '.';
 import { applyFactoryCheck, createFromFactory } from './factoryCheck';
@@ -24,10 +24,6 @@ function keepCurrentSource(recalled: BoardModule, boardModules: readonly BoardMo
     const current = boardModules.find(({ id, type }) => id === recalled.id && type === recalled.type);
     const { sourceId, sourceLabel } = current?.settings ?? DEFAULT_MODULE_SETTINGS;
     return { ...recalled, settings: { ...recalled.settings, sourceId, sourceLabel } };
-}
-
-export function isKnownStandard(standardId: string): boolean {
-    return STANDARDS.some(({ id }) => id === standardId);
 }
 
 /** Adds or replaces `layout`. If another layout has its name, it gets a numbered one. */

@@ -47,11 +47,17 @@ function resolveNameConflicts(layouts: readonly Layout[]): Layout[] {
     });
 }
 
+function compareCreationTimes(first: Layout, second: Layout): number {
+    return Date.parse(first.createdAt) - Date.parse(second.createdAt);
+}
+
 /** The launch check: inserts missing factory layouts and updates unmodified older ones. Other layouts keep their identity. */
 export function applyFactoryCheck(layouts: readonly Layout[], factoryLayouts: readonly FactoryLayout[]): Layout[] {
     const factoryKeys = new Set<string | undefined>(factoryLayouts.map(({ key }) => key));
+    const oldestFirst = [...layouts].sort(compareCreationTimes);
+    const findCopies = (factory: FactoryLayout): Layout[] => oldestFirst.filter(({ factoryKey }) => factoryKey === factory.key);
     return resolveNameConflicts([
-        ...layouts.filter(({ factoryKey }) => !factoryKeys.has(factoryKey)),
-        ...factoryLayouts.flatMap((factory) => reconcileCopies(factory, layouts.filter(({ factoryKey }) => factoryKey === factory.key))),
+        ...oldestFirst.filter(({ factoryKey }) => !factoryKeys.has(factoryKey)),
+        ...factoryLayouts.flatMap((factory) => reconcileCopies(factory, findCopies(factory))),
     ]);
 }

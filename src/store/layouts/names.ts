@@ -1,4 +1,5 @@
 export const MAX_NAME_LENGTH = 40;
+const NUMBER_SUFFIX = / \(\d{1,3}\)$/;
 
 /** Two names conflict when their keys are equal: case, outer spaces and Unicode composition do not count. */
 export function getNameKey(name: string): string {
@@ -9,12 +10,12 @@ export function collectNameKeys(layouts: ReadonlyArray<{ name: string }>): Set<s
     return new Set(layouts.map(({ name }) => getNameKey(name)));
 }
 
-/** Returns `name`, or `name 2`, `name 3` and so on if its key is in `usedKeys`. */
+/** Returns `name`, or `name (2)`, `name (3)` and so on if its key is in `usedKeys`. */
 export function createUniqueName(name: string, usedKeys: ReadonlySet<string>): string {
     let candidate = name;
     for (let number = 2; usedKeys.has(getNameKey(candidate)); number += 1) {
-        const suffix = ` ${number}`;
-        candidate = [...name].slice(0, MAX_NAME_LENGTH - suffix.length).join('').trimEnd() + suffix;
+        const suffix = ` (${number})`;
+        candidate = [...name.replace(NUMBER_SUFFIX, '')].slice(0, MAX_NAME_LENGTH - suffix.length).join('').trimEnd() + suffix;
     }
     return candidate;
 }

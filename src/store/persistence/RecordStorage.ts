@@ -5,13 +5,16 @@ import {
 } from './keyValueStorage';
 import { decodeRecord, isLayoutRecord, joinRecords, type PersistedSlices, SLICE_RECORD_NAMES, splitIntoRecords } from './records';
 
+/** Marks a record whose two copies may differ, so that the next write includes it. */
+const OUT_OF_SYNC = Symbol('out of sync');
+
 /**
  * Stores the persisted slices as separate records, each with a backup copy, and never overwrites a record that it
  * could not open. See docs/storage.md.
  */
 export default class RecordStorage {
     readonly loadFailures = new Set<LoadFailure>();
-    /** The value of each record as last read or written. */
+    /** The value that both copies of each record hold, or OUT_OF_SYNC. */
     private readonly storedValues = new Map<string, unknown>();
     /** Records that may be intact but could not be opened. */
     private readonly readOnlyNames = new Set<string>();
@@ -23,6 +26,7 @@ export default class RecordStorage {
     async loadState(): Promise<Record<string, unknown>> {
         const names = [...SLICE_RECORD_NAMES, ...await this.listLayoutNames()];
         const texts = await readTexts(this.storage, names.flatMap(getRecordKeys));
+        const valuesByName = new Map<string, unknown>();
 
         for (const name of names) {
             const copies = getRecordKeys(name).map((key) => texts.get(key)).filter((text) => text !== null);
@@ -31,7 +35,8 @@ export default class RecordStorage {
             }
             const result = this.decodeCopies(name, copies);
             if ('value' in result) {
-                this.storedValues.set(name, result.value);
+                valuesByName.set(name, result.value);
+                this.storedValues.set(name, copies[0] === copies[1] ? result.value : OUT_OF_SYNC);
                 continue;
             }
             this.loadFailures.add(result.failure);
@@ -39,7 +44,7 @@ export default class RecordStorage {
                 this.readOnlyNames.add(name);
             }
         }
-        return joinRecords(this.storedValues);
+        return joinRecords(valuesByName);
     }
 
     /** Writes the records that differ from storage, after any earlier write. What a rejected call left unwritten, the next call writes. */
@@ -95,6 +100,7 @@ export default class RecordStorage {
         const changedRecords = records.filter(({ name, value }) => this.storedValues.get(name) !== value);
         if (changedRecords.length > 0) {
             const texts = changedRecords.map(({ name, encode }) => [name, serialiseRecord(encode(), this.migrations)]);
+            changedRecords.forEach(({ name }) => this.storedValues.set(name, OUT_OF_SYNC));
             for (const prefix of [PRIMARY_PREFIX, BACKUP_PREFIX]) {
                 await this.storage.setMany(Object.fromEntries(texts.map(([name, text]) => [prefix + name, text])));
             }

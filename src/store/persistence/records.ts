@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { DEFAULT_STANDARD_ID } from '@/metering/delivery/standards';
 import board, { type BoardState } from '../board';
+import { isKnownStandard } from '../board/isKnownStandard';
 import { encodeModule, storedModulesSchema } from '../board/storedModule';
-import { isKnownStandard } from '../layouts/actions';
 import type { Layout } from '../layouts/types';
 import { loudnessSchema } from '../loudness';
 import { settingsSchema } from '../settings';

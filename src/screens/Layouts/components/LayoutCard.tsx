@@ -11,7 +11,7 @@ import { t } from '@/localisation';
 import { getStandard } from '@/metering/delivery/standards';
 import BoardThumbnail from '@/screens/Board/components/BoardThumbnail';
 import { useAppSelector } from '@/store';
-import { isKnownStandard } from '@/store/layouts/actions';
+import { isKnownStandard } from '@/store/board/isKnownStandard';
 import { findFactoryLayout } from '@/store/layouts/factoryLayouts';
 import { selectHasUnsavedEdits } from '@/store/layouts/selectors';
 import type { Layout } from '@/store/layouts/types';

@@ -6,7 +6,7 @@ import {
 import type { BoardModule, ModuleSettings, StripSettings } from '@/store/board/types';
 import type { Source } from '@/stream/session';
 import { findSource } from '@/utility/findSource';
-import { formatSignedNumber } from '@/utility/formatNumber';
+import { formatSignedNumber, roundToTenth } from '@/utility/formatNumber';
 import { parseNumber } from '@/utility/parseNumber';
 
 /** Parses typed text into a number that `schema` accepts. The first of `units` is the one that errors name. */
@@ -22,7 +22,7 @@ function createNumberField(schema: z.ZodNumber, units: string[], formatLimit: (l
     });
 }
 
-const levelField = createNumberField(levelDbSchema, ['dB', 'dBFS', 'dB FS'], formatSignedNumber);
+const levelField = createNumberField(levelDbSchema, ['dB', 'dBFS', 'dB FS'], formatSignedNumber).transform(roundToTenth);
 
 const zonesField = z.array(zoneSchema.extend({ fromDb: levelField })).superRefine((zones, context) => {
     const index = findUnorderedZoneIndex(zones);

@@ -48,9 +48,9 @@ function ZoneRow({ index, colourIdx }: { index: number; colourIdx: number }): Re
 }
 
 export default function ZonesField(): ReactElement {
-    const zones = useWatch<FormValues, 'zones'>({ name: 'zones' });
+    const [zones, kSystem] = useWatch<FormValues, ['zones', 'kSystem']>({ name: ['zones', 'kSystem'] });
     return (
-        <Field label={t('setting-zones')}>
+        <Field label={t('setting-zones')} hint={kSystem === 'off' ? undefined : t('setting-zones-k-system-hint')}>
             {zones.map(({ colourIdx }, index) => <ZoneRow key={index} index={index} colourIdx={colourIdx} />)}
         </Field>
     );
