@@ -21,12 +21,16 @@ export function getDownmixGains(speaker: Speaker): StereoGains {
     return { left: azimuth >= 0 ? gain : 0, right: azimuth <= 0 ? gain : 0 };
 }
 
+export function hasMasterAndStems(sources: readonly Source[]): boolean {
+    return sources.some(({ role }) => role !== sources[0].role);
+}
+
 function getSourceGain(source: Source, sources: readonly Source[], soloSourceId: string | null): number {
     if (sources.some(({ id }) => id === soloSourceId)) {
         return source.id === soloSourceId ? 1 : 0;
     }
     // The stems are already in the master, so together they would be 6 dB too loud.
-    return sources.some(({ role }) => role !== source.role) ? 0.5 : 1;
+    return hasMasterAndStems(sources) ? 0.5 : 1;
 }
 
 /** Gains for every channel of `sources`, in stream order. A `soloSourceId` that names none of them mixes them all. */

@@ -33,14 +33,6 @@ export class Fft {
         }
     }
 
-    /** Squared magnitude of `bin` after `transform`. */
-    getPower(bin: i32): f64 {
-        const index: i32 = 2 * this.bitReversal[bin];
-        const real: f64 = this.data[index];
-        const imaginary: f64 = this.data[index + 1];
-        return real * real + imaginary * imaginary;
-    }
-
     private runRadix2Pass(): void {
         const data = this.data;
         const twiddles = this.twiddles;
