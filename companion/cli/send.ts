@@ -14,7 +14,6 @@ import { SenderStorage } from './sender/storage';
 import { Terminal } from './sender/Terminal';
 import { openTracks, type Track } from './sender/tracks';
 import { LOOPBACK_HOST, listenOnFreePort } from './server/listen';
-import { findUnusedSenderId } from './server/localSenders';
 import { SenderServer } from './server/SenderServer';
 
 const SECONDS_PER_WEEK = 7 * 86400;
@@ -46,7 +45,9 @@ async function sendTracks(options: SendOptions, storage: SenderStorage): Promise
         printNotice(notice);
     }
 
-    const session = createSession(await findUnusedSenderId(storage.getSenderId(options.name)), tracks, options);
+    const { senderId, release } = storage.claimSenderId(options.name);
+    process.on('exit', release);
+    const session = createSession(senderId, tracks, options);
     const server = new SenderServer(interpretedKernels, session, new DeskApproval(storage, terminal));
     const port = await listenOnFreePort(server.tcpServer, options.ports, options.servesLan ? undefined : LOOPBACK_HOST);
     terminal.printLine(`Sending on ${listAddresses(port, options.servesLan)}`);

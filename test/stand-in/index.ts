@@ -3,20 +3,19 @@ import type { Socket } from 'node:net';
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import type { AudioFrame } from '@/stream/AudioSource';
 import type { Session } from '@/stream/session';
-import { MAX_RECEIVERS } from '@/stream/wire/constants';
 import { Pacer } from '../../companion/cli/Pacer';
 import { LOOPBACK_HOST, listenOnFreePort } from '../../companion/cli/server/listen';
 import { SenderServer } from '../../companion/cli/server/SenderServer';
 import { kernels } from '../support/kernels';
 import type { SessionSignals } from '../support/sessions';
-import { occupySeat } from './occupySeat';
+import { SEAT_HOLDER_IDS, occupySeat } from './occupySeat';
 import { createDefaultSignals, markSilent, renderClick, renderSignals } from './render';
+import { ScriptedApproval, type ApprovalOptions } from './ScriptedApproval';
 import { createStandInSession, type SessionOptions } from './session';
 
 const FRAME_SECONDS = 0.01;
-const SEAT_HOLDER_IDS = Array.from({ length: MAX_RECEIVERS }, (_, index) => `seat-holder-${index}`);
 
-export interface StandInOptions extends SessionOptions {
+export interface StandInOptions extends SessionOptions, ApprovalOptions {
     /** A port, or several to try in turn. The default is any free port. */
     port?: number | readonly number[];
     senderId?: string;
@@ -26,8 +25,6 @@ export interface StandInOptions extends SessionOptions {
     programme?: { renderFrame(): AudioFrame };
     /** A multiple of real time. At 0, only `advance` produces audio. */
     speed?: number;
-    /** Makes receivers wait for `allowWaitingReceivers`, although they are on loopback. */
-    requiresApproval?: boolean;
 }
 
 /** The real sender server on loopback, fed by a scripted host. */
@@ -41,8 +38,7 @@ export class StandIn {
     private readonly server: SenderServer;
     private readonly sockets = new Set<Socket>();
     private readonly mutedSourceIds = new Set<string>();
-    private readonly allowedIds = new Set(SEAT_HOLDER_IDS);
-    private readonly approvalRequests = new Map<string, () => void>();
+    private readonly approval: ScriptedApproval;
     private seatHolders: Socket[] = [];
     private defaultSignals: SessionSignals;
     /** Runs on while the transport is stopped, as a host's inputs do. */
@@ -55,10 +51,8 @@ export class StandIn {
         this.senderId = options.senderId ?? randomUUID();
         this.session = createStandInSession(this.senderId, options);
         this.defaultSignals = createDefaultSignals(this.session);
-        this.server = new SenderServer(kernels, this.session, {
-            isAllowed: ({ id }) => !options.requiresApproval || this.allowedIds.has(id),
-            requestApproval: ({ id }) => new Promise((resolve) => this.approvalRequests.set(id, resolve)),
-        });
+        this.approval = new ScriptedApproval(options);
+        this.server = new SenderServer(kernels, this.session, this.approval);
         this.server.tcpServer.on('connection', (socket) => this.trackSocket(socket));
     }
 
@@ -135,10 +129,7 @@ export class StandIn {
     }
 
     allowWaitingReceivers() {
-        this.approvalRequests.forEach((resolve, receiverId) => {
-            this.allowedIds.add(receiverId);
-            resolve();
-        });
+        this.approval.allowWaitingReceivers();
     }
 
     /** Produces `seconds` of audio as fast as the fastest receiver takes it. The last frames may still be in flight afterwards. */

@@ -5,7 +5,8 @@ import { FORMATS, FORMAT_SPEAKERS } from '@/stream/formats';
 import { LOCAL_PORTS } from '@/stream/wire/constants';
 import { MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from '@/stream/wire/sessionMessage';
 import { UsageError, parseIntegerOption, runCommand } from '../../companion/cli/command';
-import { findUnusedSenderId } from '../../companion/cli/server/localSenders';
+import { LOOPBACK_HOST } from '../../companion/cli/server/listen';
+import { queryStatus } from '../../companion/cli/server/localSenders';
 import { kernels } from '../support/kernels';
 import { createSixStemProgramme } from '../support/sixStemProgramme';
 import { startStandIn, type StandIn, type StandInOptions } from '.';
@@ -90,6 +91,17 @@ function getAudioOptions(values: { stems?: string; format?: string; rate?: strin
     };
 }
 
+/** Returns `baseId`, with a numbered suffix if a sender in the local port range is already using it. */
+async function findUnusedSenderId(baseId: string): Promise<string> {
+    const statuses = await Promise.all(LOCAL_PORTS.map((port) => queryStatus({ host: LOOPBACK_HOST, port })));
+    const usedIds = new Set(statuses.map((status) => status?.senderId));
+    let senderId = baseId;
+    for (let suffix = 2; usedIds.has(senderId); suffix++) {
+        senderId = `${baseId}-${suffix}`;
+    }
+    return senderId;
+}
+
 runCommand(async () => {
     const { values } = parseArgs({ options: OPTIONS });
     if (values.help) {
@@ -101,7 +113,7 @@ runCommand(async () => {
     const standIn = await startStandIn({
         ...getAudioOptions(values),
         port: values.port ? parseIntegerOption('port', values.port, 0, 65535) : LOCAL_PORTS,
-        senderId: values.id ?? await findUnusedSenderId('stand-in'),
+        senderId: values.id ?? (values.port ? `stand-in-port-${values.port}` : await findUnusedSenderId('stand-in')),
         name: values.name,
         requiresApproval: values['allow-after'] !== undefined,
     });

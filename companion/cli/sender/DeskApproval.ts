@@ -19,7 +19,9 @@ export class DeskApproval implements ApprovalPolicy {
     requestApproval(receiver: Receiver): Promise<void> {
         if (!this.askedIds.has(receiver.id)) {
             this.askedIds.add(receiver.id);
-            this.lastQuestion = this.lastQuestion.then(() => this.askAboutReceiver(receiver));
+            this.lastQuestion = this.lastQuestion
+                .then(() => this.askAboutReceiver(receiver))
+                .catch((error: Error) => this.terminal.printLine(`The approval could not be saved: ${error.message}`));
         }
         return this.lastQuestion;
     }

@@ -14,6 +14,15 @@ function writePrivateFile(path: string, text: string): void {
     writeFileSync(path, text, { mode: 0o600 });
 }
 
+function isOwnerRunning(pidPath: string): boolean {
+    try {
+        // Signal 0 only tests that the process exists.
+        return process.kill(parseInt(readFileSync(pidPath, 'utf8'), 10), 0);
+    } catch {
+        return false;
+    }
+}
+
 function getDefaultDirectory(): string {
     return join(process.env.XDG_CONFIG_HOME || process.env.APPDATA || join(homedir(), '.config'), 'cupola-send-cli');
 }
@@ -26,13 +35,17 @@ export class SenderStorage {
         this.tabletDirectory = join(directory, 'allowed-tablets');
     }
 
-    /** The same for every run under `senderName` on this computer. */
-    getSenderId(senderName: string): string {
-        const path = join(this.directory, 'installation-id');
-        if (!existsSync(path)) {
-            writePrivateFile(path, randomUUID());
+    /** The id is the same for every run under `senderName` on this computer, but differs between runs that overlap. */
+    claimSenderId(senderName: string): { senderId: string; release: () => void } {
+        const seed = this.getInstallationId();
+        for (let index = 0; ; index++) {
+            const senderId = hashText(JSON.stringify([seed, senderName, index]));
+            const pidPath = join(this.directory, `${senderId}.pid`);
+            if (!isOwnerRunning(pidPath)) {
+                writePrivateFile(pidPath, String(process.pid));
+                return { senderId, release: () => rmSync(pidPath, { force: true }) };
+            }
         }
-        return hashText(readFileSync(path, 'utf8') + senderName);
     }
 
     isTabletAllowed({ id }: Receiver): boolean {
@@ -46,5 +59,13 @@ export class SenderStorage {
 
     forgetTablets(): void {
         rmSync(this.tabletDirectory, { recursive: true, force: true });
+    }
+
+    private getInstallationId(): string {
+        const path = join(this.directory, 'installation-id');
+        if (!existsSync(path)) {
+            writePrivateFile(path, randomUUID());
+        }
+        return readFileSync(path, 'utf8');
     }
 }
