@@ -7,7 +7,7 @@ const baseProject = {
     testEnvironment: 'node',
     roots: ['src', 'companion', 'dev', 'test'].map((directory) => `<rootDir>/${directory}`),
     transform: { '\\.[jt]s$': ['babel-jest', babelOptions] },
-    transformIgnorePatterns: ['/node_modules/(?!nanoid/)'],
+    transformIgnorePatterns: ['/node_modules/(?!(nanoid|react-native-tcp-socket)/)'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     // A global lookup through Jest's sandbox is too slow for per-sample loops.
     sandboxInjectedGlobals: ['Math'],

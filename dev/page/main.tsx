@@ -1,4 +1,4 @@
-import { AppRegistry } from 'react-native';
+import { createRoot } from 'react-dom/client';
 import App from '@/components/App';
 import { interpretedKernels } from '@/dsp/interpretedKernels';
 import type { PlatformServices } from '@/utility/PlatformServices';
@@ -25,5 +25,4 @@ const services: PlatformServices = {
     shareText: downloadText,
 };
 
-AppRegistry.registerComponent('Cupola', () => App);
-AppRegistry.runApplication('Cupola', { rootTag: document.getElementById('root'), initialProps: { services } });
+createRoot(document.getElementById('root')!).render(<App services={services} />);

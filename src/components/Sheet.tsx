@@ -17,6 +17,8 @@ interface SheetProps {
     onClose(): void;
     /** Buttons that stay in view below the scrolling content. */
     footer?: ReactNode;
+    /** Stays in view to the left of the scrolling content. */
+    aside?: ReactNode;
     maxWidth?: number;
 }
 
@@ -48,6 +50,11 @@ const TitleBar = styled(Row)`
     padding: 8px 8px 8px 18px;
 `;
 
+const Body = styled.View`
+    flex-direction: row;
+    flex-shrink: 1;
+`;
+
 const Content = styled.View`
     gap: 20px;
     padding: 18px;
@@ -59,7 +66,7 @@ const Footer = styled(Row)`
 `;
 
 /** A modal sheet. It is open while it is mounted. */
-export default function Sheet({ title, onClose, footer, maxWidth = 600, children }: PropsWithChildren<SheetProps>): ReactElement {
+export default function Sheet({ title, onClose, footer, aside, maxWidth = 600, children }: PropsWithChildren<SheetProps>): ReactElement {
     const insets = useSafeAreaInsets();
     const isCompact = useIsCompact();
 
@@ -82,9 +89,12 @@ export default function Sheet({ title, onClose, footer, maxWidth = 600, children
                                 <Button title={t('close')} icon={CloseIcon} isIconOnly variant="plain" onPress={onClose} />
                             </TitleBar>
                             <Hairline />
-                            <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
-                                <Content>{children}</Content>
-                            </ScrollView>
+                            <Body>
+                                {aside}
+                                <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+                                    <Content>{children}</Content>
+                                </ScrollView>
+                            </Body>
                             {footer ? <><Hairline /><Footer $wrap>{footer}</Footer></> : null}
                         </Panel>
                     </SafeArea>

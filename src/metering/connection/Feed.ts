@@ -1,6 +1,7 @@
 import type { Kernels } from '@/dsp/kernelInterface';
 import type { AudioFrame, AudioSource, SourceState } from '@/stream/AudioSource';
 import { combineUnsubscribes, type Unsubscribe } from '@/utility/Emitter';
+import { INITIAL_MEASUREMENT_STATE } from '../delivery/MeasurementControl';
 import { MeterEngine } from '../MeterEngine';
 import { IdleSilence } from './IdleSilence';
 
@@ -18,6 +19,8 @@ export class Feed<Source extends AudioSource> {
 
     constructor(kernels: Kernels, readonly source: Source, handlers: FeedHandlers) {
         this.engine = new MeterEngine(kernels);
+        // The fold-down must be recorded from the first frame, which can arrive before the screens configure the engine.
+        this.engine.loudness.configure(INITIAL_MEASUREMENT_STATE);
         this.idleSilence = new IdleSilence(kernels, this.engine);
         this.unsubscribe = combineUnsubscribes([
             source.onFrame((frame) => {

@@ -28,9 +28,10 @@ export default function Header({ isBoardFocused }: { isBoardFocused: boolean }):
     const { width } = useWindowDimensions();
     const [isAboutOpen, setAboutOpen] = useState(false);
     const isSingleRow = width >= SINGLE_ROW_WIDTH;
+    const openAbout = (): void => setAboutOpen(true);
 
     const summary = (
-        <Row $gap={16}>
+        <Row $gap={isSingleRow ? 28 : 16}>
             <ConnectionStatus onPress={() => navigation.navigate('Sources')} />
             <ActiveStandard onPress={() => navigation.navigate('Standards')} />
         </Row>
@@ -45,7 +46,7 @@ export default function Header({ isBoardFocused }: { isBoardFocused: boolean }):
                 <Row $gap={4}>
                     {isSingleRow && isBoardFocused && <BoardActions />}
                     <ListenControl />
-                    <Button title={t('header-settings')} icon={SettingsIcon} isIconOnly variant="plain" onPress={() => setAboutOpen(true)} />
+                    <Button title={t('header-settings')} icon={SettingsIcon} isIconOnly variant="plain" onPress={openAbout} />
                 </Row>
             </Row>
             {!isSingleRow && (
