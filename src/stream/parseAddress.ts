@@ -6,6 +6,7 @@ export type AddressError = 'empty' | 'invalidHost' | 'invalidIpv4' | 'invalidIpv
 
 const MAX_PORT = 65535;
 const MAX_TEXT_LENGTH = 1024;
+const IPV4_MAPPED_PREFIX = /^::ffff:(?=\d+\.)/i;
 
 /** Undoes what keyboards and pasting add: full-width forms, invisible marks, spaces around separators, a scheme and a slash. */
 function normalizeText(text: string): string {
@@ -50,7 +51,7 @@ export function parseAddress(typedText: string): { address: SenderAddress } | { 
     }
 
     const { host, portText = String(DEFAULT_PORT) } = splitPort(text);
-    const result = parseHost(host);
+    const result = parseHost(host.replace(IPV4_MAPPED_PREFIX, ''));
     if ('error' in result) {
         return result;
     }

@@ -16,7 +16,8 @@ export class ScriptedApproval implements ApprovalPolicy {
     constructor(private readonly options: ApprovalOptions) {}
 
     isAllowed(receiver: Receiver) {
-        return !this.options.requiresApproval || this.allowedIds.has(receiver.id) || Boolean(this.options.storage?.isTabletAllowed(receiver));
+        const { requiresApproval, storage } = this.options;
+        return !requiresApproval || this.allowedIds.has(receiver.id) || Boolean(storage?.isTabletAllowed(receiver));
     }
 
     requestApproval(receiver: Receiver) {

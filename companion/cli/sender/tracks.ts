@@ -17,13 +17,13 @@ export interface Track {
     notice?: string;
 }
 
-/** The app keeps a programme's loudness by source id, so the id is the same only while the audio and its speakers are. */
-function createSourceId(input: AudioInput, { label, path }: TrackOptions, speakers: Source['speakers']): string {
+/** The app keeps a programme's loudness by source id, so the id is the same only while the audio is. */
+function createSourceId(input: AudioInput, { label, path }: TrackOptions): string {
     if (!input.source.isSeekable) {
         return randomUUID();
     }
     const absolutePath = resolveUserPath(path);
-    return hashText(JSON.stringify([label, speakers, absolutePath, input.source.size, statSync(absolutePath).mtimeMs]));
+    return hashText(JSON.stringify([label, absolutePath, input.source.size, statSync(absolutePath).mtimeMs]));
 }
 
 function getStartPosition(stem: AudioInput, master: AudioInput): number {
@@ -57,7 +57,7 @@ function createTrack(input: AudioInput, options: SendOptions, previousTracks: Tr
         throw new UsageError(`${input.name}: It takes the session past the limit of ${MAX_CHANNELS} channels.`);
     }
 
-    const id = createSourceId(input, trackOptions, speakers);
+    const id = createSourceId(input, trackOptions);
     const role = input === master ? 'master' : 'stem';
     return {
         input,
