@@ -20,7 +20,18 @@ const BAND_NUMBERS: Record<OctaveFraction, { first: number; last: number }> = {
     12: { first: -68, last: 51 },
 };
 
-export function createBand(centreHz: number, bandsPerOctave: number): Band {
+/** The nominal third-octave centres of ISO 266. */
+const NOMINAL_FREQUENCIES_HZ = [
+    20, 25, 31.5, 40, 50, 63, 80, 100, 125, 160, 200, 250, 315, 400, 500, 630, 800,
+    1000, 1250, 1600, 2000, 2500, 3150, 4000, 5000, 6300, 8000, 10000, 12500, 16000, 20000,
+];
+
+/** The frequency by which a band is known: its ISO 266 value, which is within 1%, or else three significant figures. */
+export function getNominalFrequencyHz(centreHz: number): number {
+    return NOMINAL_FREQUENCIES_HZ.find((nominalHz) => Math.abs(nominalHz / centreHz - 1) < 0.01) ?? Number(centreHz.toPrecision(3));
+}
+
+function createBand(centreHz: number, bandsPerOctave: number): Band {
     const edgeRatio = OCTAVE_RATIO ** (0.5 / bandsPerOctave);
     return { lowerHz: centreHz / edgeRatio, centreHz, upperHz: centreHz * edgeRatio };
 }

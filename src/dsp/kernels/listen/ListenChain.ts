@@ -25,7 +25,8 @@ export class ListenChain {
     readonly mixer: StereoMixer = new StereoMixer(MAX_CHANNELS);
     private resampler: DriftResampler = new DriftResampler();
     private limiter: Limiter = new Limiter();
-    private gain: f64 = 0;
+    /** The square root is what is smoothed, so that a fade in starts with no corner. */
+    private gainRoot: f64 = 0;
     private smoothingRate: f64 = 0;
 
     /** Leaves the mixer with no channels. The audio that follows fades in. */
@@ -33,7 +34,7 @@ export class ListenChain {
         this.mixer.removeChannels();
         this.resampler.reset();
         this.limiter.setSampleRate(sampleRate);
-        this.gain = 0;
+        this.gainRoot = 0;
         this.smoothingRate = 1 / (GAIN_SMOOTHING_S * sampleRate);
     }
 
@@ -42,13 +43,14 @@ export class ListenChain {
         const frameCount: i32 = this.resampler.process(sampleCount, speed, samples);
 
         const smoothingRate: f64 = this.smoothingRate;
-        let gain: f64 = this.gain;
+        const targetRoot: f64 = Math.sqrt(targetGain);
+        let gainRoot: f64 = this.gainRoot;
         for (let index: i32 = 0; index < 2 * frameCount; index += 2) {
-            gain += (targetGain - gain) * smoothingRate;
-            samples[index] *= gain;
-            samples[index + 1] *= gain;
+            gainRoot += (targetRoot - gainRoot) * smoothingRate;
+            samples[index] *= gainRoot * gainRoot;
+            samples[index + 1] *= gainRoot * gainRoot;
         }
-        this.gain = gain;
+        this.gainRoot = gainRoot;
 
         this.limiter.process(samples, frameCount);
         return writeOutput(frameCount);

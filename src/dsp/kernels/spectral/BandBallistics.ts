@@ -13,18 +13,16 @@ export function powerToBandLevel(power: f64): f64 {
 export class BandBallistics {
     readonly levelsDb: Float32Array = new Float32Array(RTA_BAND_COUNT);
     readonly peaksDb: Float32Array = new Float32Array(RTA_BAND_COUNT);
-    /** How many readings each band averages, 1 to MAX_AVERAGED_READINGS. */
-    readonly averageCounts: Uint8Array = new Uint8Array(RTA_BAND_COUNT);
+    /** How many readings each band averages, at most MAX_AVERAGED_READINGS. A fraction is the weight of the oldest. */
+    readonly averageLengths: Float32Array = new Float32Array(RTA_BAND_COUNT);
     private holdCounts: Uint8Array = new Uint8Array(RTA_BAND_COUNT);
-    /** A ring of powers for each band. */
+    /** The latest powers of each band, newest first. */
     private recentPowers: Float32Array = new Float32Array(RTA_BAND_COUNT * MAX_AVERAGED_READINGS);
-    private ringIndexes: Uint8Array = new Uint8Array(RTA_BAND_COUNT);
 
     reset(): void {
         this.levelsDb.fill(SPECTRUM_FLOOR_DB);
         this.peaksDb.fill(SPECTRUM_FLOOR_DB);
         this.recentPowers.fill(0);
-        this.ringIndexes.fill(0);
     }
 
     update(band: i32, power: f64): void {
@@ -43,16 +41,16 @@ export class BandBallistics {
 
     private updateAverage(band: i32, power: f64): f64 {
         const recentPowers = this.recentPowers;
-        const start: i32 = band * MAX_AVERAGED_READINGS;
-        const count: i32 = this.averageCounts[band];
-        const ringIndex: i32 = this.ringIndexes[band];
-        recentPowers[start + ringIndex] = power;
-        this.ringIndexes[band] = ringIndex + 1 < count ? ringIndex + 1 : 0;
-
+        const length: f64 = this.averageLengths[band];
+        let index: i32 = band * MAX_AVERAGED_READINGS;
+        let newerPower: f64 = power;
         let sum: f64 = 0;
-        for (let index: i32 = start; index < start + count; index++) {
-            sum += recentPowers[index];
+        for (let remaining: f64 = length; remaining > 0; remaining -= 1, index++) {
+            sum += Math.min(remaining, 1) * newerPower;
+            const olderPower: f64 = recentPowers[index];
+            recentPowers[index] = newerPower;
+            newerPower = olderPower;
         }
-        return sum / (count as f64);
+        return sum / length;
     }
 }

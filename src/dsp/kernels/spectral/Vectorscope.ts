@@ -2,6 +2,7 @@ import { MAX_SOURCE_CHANNELS } from '../limits';
 import { mixedLeft, mixedRight, StereoMixer } from '../listen/StereoMixer';
 import { VECTORSCOPE_RADIUS } from './constants';
 import { MOVE_TO, RELATIVE_HORIZONTAL_LINE_TO, writeCharacter, writeCommand, writeInteger } from './pathText';
+import { StereoEnergy } from './StereoEnergy';
 
 const DOTS_PER_INTERVAL: i32 = 400;
 /** The spacing is random, so an interval can have a few more dots than the mean. */
@@ -28,6 +29,7 @@ export class Vectorscope {
     readonly mixer: StereoMixer = new StereoMixer(MAX_SOURCE_CHANNELS);
     /** The magnification of the latest reading. At 1, full scale on both channels reaches the rim. */
     gain: f64 = 1;
+    private energy: StereoEnergy = new StereoEnergy();
     private dotMids: Float32Array = new Float32Array(MAX_DOTS);
     private dotSides: Float32Array = new Float32Array(MAX_DOTS);
     /** Dot 0 is always the interval's peak, so that no click goes undrawn. */
@@ -42,6 +44,7 @@ export class Vectorscope {
 
     reset(intervalSampleCount: f64): void {
         this.mixer.removeChannels();
+        this.energy.reset();
         this.history.fill(0);
         this.meanSpacing = intervalSampleCount / (DOTS_PER_INTERVAL as f64);
         this.dotCount = 1;
@@ -53,6 +56,7 @@ export class Vectorscope {
 
     process(firstChannel: i32, offset: i32, sampleCount: i32): void {
         this.mixer.mix(firstChannel, offset, sampleCount);
+        this.energy.addMix(sampleCount);
         const history = this.history;
         let mid0: f64 = history[0], mid1: f64 = history[1], mid2: f64 = history[2];
         let side0: f64 = history[3], side1: f64 = history[4], side2: f64 = history[5];
@@ -85,6 +89,7 @@ export class Vectorscope {
 
     /** Ends an interval, writes its dots to `pathTextOutput` as lines one unit long, and returns the text's length. */
     read(): i32 {
+        this.energy.read();
         const peak: f64 = Math.sqrt(this.intervalPeakPower);
         const dotCount: i32 = peak < SILENCE_AMPLITUDE ? 0 : this.dotCount;
         this.recentPeak = Math.max(Math.max(peak, this.recentPeak * PEAK_RELEASE), PEAK_RADIUS / MAX_GAIN);

@@ -23,5 +23,7 @@ export const MAX_CONTOUR_COLUMNS: i32 = 32;
 export const CONTOUR_CELL_SIZE: i32 = 8;
 
 export const VECTORSCOPE_INTERVAL_MS: i32 = 40;
+/** How many readings stay on screen. */
+export const VECTORSCOPE_TRACE_COUNT: i32 = 8;
 /** Path units from the centre of the vectorscope to its rim. */
 export const VECTORSCOPE_RADIUS: i32 = 500;

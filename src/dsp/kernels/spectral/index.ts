@@ -6,6 +6,7 @@ import { Vectorscope } from './Vectorscope';
 export { contourFloorInput, contourLevelInput, loadContourGrid, traceContours } from './contours';
 export { pathTextOutput } from './pathText';
 export { rtaLevelOutput, rtaPeakOutput, spectrogramColumnOutput } from './SpectrumAnalyser';
+export { vectorscopeEnergyOutput } from './StereoEnergy';
 
 const POOL_SIZE: i32 = MAX_SOURCES * MAX_ENGINES;
 
@@ -39,8 +40,8 @@ export function setSpectrumBand(handle: i32, band: i32, stage: i32, lowerBin: f6
 }
 
 /** Every band below RTA_BAND_COUNT must be set before the first reading. */
-export function setSpectrumAveraging(handle: i32, band: i32, readingCount: i32): void {
-    analysers[handle].ballistics.averageCounts[band] = readingCount;
+export function setSpectrumAveraging(handle: i32, band: i32, readingCount: f64): void {
+    analysers[handle].ballistics.averageLengths[band] = readingCount;
 }
 
 export function processSpectrum(handle: i32, firstChannel: i32, offset: i32, sampleCount: i32): void {

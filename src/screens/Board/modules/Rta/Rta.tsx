@@ -3,11 +3,11 @@ import { Defs, Line, LinearGradient, Stop } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { Row } from '@/components/Layout';
 import LiveText from '@/components/LiveText';
-import { Label } from '@/components/Typography';
 import { t } from '@/localisation';
 import { getPaletteIndex, PALETTE_NAMES, type PaletteName } from '@/utility/palette';
 import Layer from '../shared/Layer';
 import LivePath from '../shared/LivePath';
+import SmallLabel from '../shared/SmallLabel';
 import useMarks, { type Marks } from '../shared/useMarks';
 import type { ModuleViewProps } from '../types';
 import { getRtaGeometry } from './geometry';
@@ -35,9 +35,8 @@ const Captions = styled(Row)<{ $left: number }>`
     pointer-events: none;
 `;
 
-const Caption = styled(Label).attrs({ numberOfLines: 1, allowFontScaling: false })`
+const Caption = styled(SmallLabel)`
     flex-shrink: 1;
-    font-size: 11px;
 `;
 
 function Bars({ marks, name, colour, height }: BarsProps): ReactElement {
@@ -80,9 +79,7 @@ export default function Rta({ context }: ModuleViewProps): ReactElement {
             </Layer>
             {context.detail !== 'minimal' && (
                 <Captions $left={plot.x}>
-                    <Caption $colour="textSecondary">
-                        {t('rta-caption', { unit: t(`spectrum-unit-${weighting}`), fraction: rtaFraction })}
-                    </Caption>
+                    <Caption>{t('rta-caption', { unit: t(`spectrum-unit-${weighting}`), fraction: rtaFraction })}</Caption>
                     {plot.width >= MIN_WIDTH_FOR_READOUT && (
                         <LiveText
                             text={marks.get('loudest-band')}

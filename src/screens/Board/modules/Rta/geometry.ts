@@ -1,4 +1,4 @@
-import { type Band, getOctaveBands } from '@/dsp/spectral/octaveBands';
+import { type Band, getNominalFrequencyHz, getOctaveBands } from '@/dsp/spectral/octaveBands';
 import { formatSignedNumber } from '@/utility/formatNumber';
 import { type AxisTick, formatFrequencyTick, getRoundLevels, type Plot } from '../shared/plot';
 import type { ModuleContext } from '../types';
@@ -15,12 +15,8 @@ const FREQUENCY_AXIS_HEIGHT = 18;
 const MIN_LEVEL_SPACING = 22;
 const MIN_FREQUENCY_SPACING = 36;
 
-/** The nominal third-octave centres of ISO 266. */
-const NOMINAL_FREQUENCIES_HZ = [
-    20, 25, 31.5, 40, 50, 63, 80, 100, 125, 160, 200, 250, 315, 400, 500, 630, 800,
-    1000, 1250, 1600, 2000, 2500, 3150, 4000, 5000, 6300, 8000, 10000, 12500, 16000, 20000,
-];
-const INDEX_OF_1_KHZ = NOMINAL_FREQUENCIES_HZ.indexOf(1000);
+const THIRD_OCTAVES = getOctaveBands(3);
+const INDEX_OF_1_KHZ = THIRD_OCTAVES.findIndex(({ centreHz }) => centreHz === 1000);
 /** In third-octaves: every band, every octave, every second octave. */
 const FREQUENCY_STRIDES = [1, 3, 6];
 const DECADE_STRIDE = 10;
@@ -42,11 +38,11 @@ export function getRtaGeometry({ width, height, detail, settings }: ModuleContex
 }
 
 export function getFrequencyTicks({ plot, getX }: RtaGeometry, { settings }: ModuleContext): AxisTick[] {
-    const thirdOctaveWidth = plot.width / NOMINAL_FREQUENCIES_HZ.length;
+    const thirdOctaveWidth = plot.width / THIRD_OCTAVES.length;
     const strides = FREQUENCY_STRIDES.filter((stride) => stride * settings.rtaFraction >= 3);
     const stride = strides.find((candidate) => candidate * thirdOctaveWidth >= MIN_FREQUENCY_SPACING) ?? DECADE_STRIDE;
-    return getOctaveBands(3)
-        .map(({ centreHz }, index) => ({ position: getX(centreHz), label: formatFrequencyTick(NOMINAL_FREQUENCIES_HZ[index]) }))
+    return THIRD_OCTAVES
+        .map(({ centreHz }) => ({ position: getX(centreHz), label: formatFrequencyTick(getNominalFrequencyHz(centreHz)) }))
         .filter((_tick, index) => (index - INDEX_OF_1_KHZ) % stride === 0);
 }
 

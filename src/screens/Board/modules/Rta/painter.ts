@@ -1,6 +1,6 @@
 import { SPECTRUM_FLOOR_DB, SPECTRUM_INTERVAL_MS } from '@/dsp/kernels/spectral/constants';
 import { getWeightingDb } from '@/dsp/level/weightingCurves';
-import { getFirstBandIndex } from '@/dsp/spectral/octaveBands';
+import { getFirstBandIndex, getNominalFrequencyHz } from '@/dsp/spectral/octaveBands';
 import { SPECTRUM } from '@/metering/spectral/spectrum';
 import { formatLevel } from '@/utility/formatNumber';
 import { createFigureThrottle } from '../shared/figures';
@@ -22,8 +22,7 @@ const MAX_GAP = 4;
 const GAP_FRACTION = 0.14;
 
 function formatFrequency(frequencyHz: number): string {
-    const roundedHz = Number(frequencyHz.toPrecision(3));
-    return roundedHz < 1000 ? `${roundedHz} Hz` : `${roundedHz / 1000} kHz`;
+    return frequencyHz < 1000 ? `${frequencyHz} Hz` : `${frequencyHz / 1000} kHz`;
 }
 
 function createBars({ plot, bands, getX }: RtaGeometry, { settings }: ModuleContext): Bar[] {
@@ -33,7 +32,7 @@ function createBars({ plot, bands, getX }: RtaGeometry, { settings }: ModuleCont
         const right = formatCoordinate(getX(upperHz) - gap / 2);
         return {
             weightDb: getWeightingDb(settings.weighting, centreHz),
-            frequencyText: formatFrequency(centreHz),
+            frequencyText: formatFrequency(getNominalFrequencyHz(centreHz)),
             start: `M${left} `,
             barEnd: `H${right}V${plot.height}H${left}z`,
             peakEnd: `H${right}v${PEAK_THICKNESS}H${left}z`,

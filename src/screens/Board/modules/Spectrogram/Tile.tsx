@@ -18,7 +18,7 @@ interface TileProps {
 }
 
 /** Where a point is not a whole number of pixels, tiles that only touched could be a pixel apart. */
-const OVERLAP_POINTS = 1;
+const OVERLAP_POINTS = 2;
 const PATH_HEIGHT = (SPECTROGRAM_ROW_COUNT - 1) * CONTOUR_CELL_SIZE;
 
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import type { ModuleContext } from '../types';
 
 export interface SpectrogramGeometry {
     plot: Plot;
-    /** Points from one reading to the next. A tile is a whole number of points wide. */
+    /** Points from one reading to the next. */
     columnWidth: number;
 }
 
@@ -37,7 +37,9 @@ export function getSpectrogramGeometry({ width, height, detail }: ModuleContext)
     const plot = detail === 'minimal'
         ? { x: 0, y: 0, width, height }
         : { x: FREQUENCY_AXIS_WIDTH, y: 0, width: width - FREQUENCY_AXIS_WIDTH - LEGEND_WIDTH, height: height - TIME_AXIS_HEIGHT };
-    return { plot, columnWidth: Math.max(1, Math.ceil(plot.width / VISIBLE_TILE_COUNT)) / TILE_COLUMNS };
+    // An even number of points is a whole number of pixels at 1.5x too. A tile that ends mid-pixel shows a seam.
+    const tileWidth = 2 * Math.ceil(plot.width / VISIBLE_TILE_COUNT / 2);
+    return { plot, columnWidth: tileWidth / TILE_COLUMNS };
 }
 
 export function getFrequencyTicks({ height }: Plot): AxisTick[] {

@@ -6,6 +6,7 @@ import { selectLabelledTicks } from '../shared/detail';
 import Layer from '../shared/Layer';
 import ScaleLabel from '../shared/ScaleLabel';
 import type { ModuleViewProps } from '../types';
+import { LABEL_MARGIN, type VectorscopeGeometry } from './geometry';
 
 /** Degrees clockwise from the top. */
 const AXIS_LABELS = [
@@ -15,33 +16,34 @@ const AXIS_LABELS = [
     { key: 'vectorscope-side', angle: 90 },
 ] as const;
 
-/** Room outside the rim for the labels. */
-export const LABEL_MARGIN = 16;
+const RIM_TICK_ANGLES = Array.from({ length: 24 }, (_value, index) => 15 * index);
+const RIM_TICK_START = 0.965;
 
 interface GraticuleProps extends ModuleViewProps {
-    centreX: number;
-    centreY: number;
-    radius: number;
+    geometry: VectorscopeGeometry;
 }
 
-export default function Graticule({ context: { width, height, detail }, centreX, centreY, radius }: GraticuleProps): ReactElement {
+export default function Graticule({ context: { width, height, detail }, geometry }: GraticuleProps): ReactElement {
     const { colours } = useTheme();
+    const { centreX, centreY, radius } = geometry;
     const getPoint = (angle: number, distance: number): { x: number; y: number } => ({
         x: centreX + distance * Math.sin(angle * Math.PI / 180),
         y: centreY - distance * Math.cos(angle * Math.PI / 180),
     });
-    const formatDiameter = (angle: number): string => {
-        const start = getPoint(angle, radius);
-        const end = getPoint(angle, -radius);
+    /** Lines to the rim from `startFraction` of the radius. At -1 they are diameters. */
+    const formatRadialLines = (angles: readonly number[], startFraction: number): string => angles.map((angle) => {
+        const start = getPoint(angle, startFraction * radius);
+        const end = getPoint(angle, radius);
         return `M${start.x} ${start.y}L${end.x} ${end.y}`;
-    };
+    }).join('');
 
     return (
         <Layer width={width} height={height}>
             <Circle cx={centreX} cy={centreY} r={radius} fill={colours.plot} stroke={colours.gridStrong} strokeOpacity={0.6} />
             <Circle cx={centreX} cy={centreY} r={radius / 2} fill="none" stroke={colours.grid} />
-            <Path d={[0, 90].map(formatDiameter).join('')} stroke={colours.grid} />
-            <Path d={[-45, 45].map(formatDiameter).join('')} stroke={colours.gridStrong} strokeOpacity={0.6} />
+            <Path d={formatRadialLines([0, 90], -1)} stroke={colours.grid} />
+            <Path d={formatRadialLines([-45, 45], -1)} stroke={colours.gridStrong} strokeOpacity={0.6} />
+            <Path d={formatRadialLines(RIM_TICK_ANGLES, RIM_TICK_START)} stroke={colours.gridStrong} />
             {selectLabelledTicks(AXIS_LABELS, detail).map(({ key, angle }) => (
                 <ScaleLabel key={key} {...getPoint(angle, radius + LABEL_MARGIN - 6)}>{t(key)}</ScaleLabel>
             ))}

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
-import { VECTORSCOPE_RADIUS } from '@/dsp/kernels/spectral/constants';
-import { TRACE_COUNT } from '@/metering/spectral/vectorscope';
+import { VECTORSCOPE_RADIUS, VECTORSCOPE_TRACE_COUNT } from '@/dsp/kernels/spectral/constants';
 import { clamp } from '@/utility/clamp';
 import LivePath from '../shared/LivePath';
 import type { Marks } from '../shared/useMarks';
@@ -24,7 +23,7 @@ const PERSISTENCE = 0.76;
 export default function Trace({ marks, slot, radius, colour }: TraceProps): ReactElement {
     const newestSlot = marks.get('newest-trace');
     const fadeStyle = useAnimatedStyle(() => {
-        const age = (Number(newestSlot.get()) - slot + TRACE_COUNT) % TRACE_COUNT;
+        const age = (Number(newestSlot.get()) - slot + VECTORSCOPE_TRACE_COUNT) % VECTORSCOPE_TRACE_COUNT;
         return { opacity: PERSISTENCE ** age };
     });
     const dotSize = clamp(Math.sqrt(radius) / 7, 1, 3);

@@ -1,0 +1,61 @@
+import { DEFAULT_STANDARD_ID, getStandard } from '@/metering/delivery/standards';
+import { MeterEngine } from '@/metering/MeterEngine';
+import type { MarkValue, ModuleContext, StartPainter } from '@/screens/Board/modules/types';
+import { DEFAULT_MODULE_SETTINGS } from '@/store/board/defaults';
+import type { ModuleSettings } from '@/store/board/types';
+import type { AudioFrame } from '@/stream/AudioSource';
+import type { Format } from '@/stream/formats';
+import { registerCleanUp } from './cleanUp';
+import { kernels } from './kernels';
+import { createSession, playSignals, type SessionSignals } from './sessions';
+
+export interface PainterRigOptions {
+    format?: Format;
+    sampleRate?: number;
+    settings?: Partial<ModuleSettings>;
+}
+
+/** A module's painter on a real engine whose session is one master. The engine is released when the test ends. */
+export class PainterRig {
+    readonly engine = new MeterEngine(kernels);
+    readonly context: ModuleContext;
+    /** The latest value of each mark. */
+    readonly marks: Record<string, MarkValue> = {};
+    private fromSeconds = 0;
+
+    constructor(startPainter: StartPainter, { format = 'stereo', sampleRate = 48000, settings }: PainterRigOptions = {}) {
+        const session = createSession([{ format }], { sampleRate });
+        const source = { ...session.sources[0], colourIdx: 0, delayMs: 0 };
+        this.context = {
+            session,
+            source,
+            sources: [source],
+            settings: { ...DEFAULT_MODULE_SETTINGS, ...settings },
+            standard: getStandard(DEFAULT_STANDARD_ID),
+            width: 800,
+            height: 600,
+            detail: 'full',
+            loudness: this.engine.loudness,
+            subscribe: (sourceId, definition, listener) => this.engine.subscribe(sourceId, definition, listener),
+        };
+        registerCleanUp(() => this.engine.release());
+        startPainter(this.context, (name, value) => {
+            this.marks[name] = value;
+        });
+    }
+
+    /** Continues the session. A stalled display gets only the last reading. */
+    play(master: SessionSignals[string], seconds: number, { isDisplayStalled = false } = {}) {
+        const processFrame = (frame: AudioFrame) => {
+            this.engine.processFrame(frame);
+            if (!isDisplayStalled) {
+                this.engine.deliverReadings();
+            }
+        };
+        const { fromSeconds } = this;
+        this.fromSeconds += seconds;
+        playSignals({ processFrame }, this.context.session, { master }, { fromSeconds, toSeconds: this.fromSeconds });
+        this.engine.deliverReadings();
+        return this;
+    }
+}
