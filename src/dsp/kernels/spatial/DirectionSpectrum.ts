@@ -1,5 +1,6 @@
 import {
-    FIELD_BIN_COUNT, FIELD_WINDOW_SIZE, FREQUENCY_RANGE_COUNT, PARTICLE_POWER, PARTICLE_RANGE, PARTICLE_STRIDE, PARTICLE_X, PARTICLE_Y, PARTICLE_Z,
+    FIELD_BIN_COUNT, FIELD_WINDOW_SIZE, FREQUENCY_RANGE_COUNT,
+    PARTICLE_POWER, PARTICLE_RANGE, PARTICLE_STRIDE, PARTICLE_X, PARTICLE_Y, PARTICLE_Z,
 } from './constants';
 
 /** Bands are half an octave wide, so four make a frequency range. */
@@ -7,7 +8,7 @@ const BAND_COUNT: i32 = FREQUENCY_RANGE_COUNT * 4;
 const LOWEST_EDGE_HZ: f64 = 31.25;
 const HIGHEST_EDGE_HZ: f64 = 20000;
 
-/** Steps of the R2 sequence. Any run of its points covers the unit square evenly, so a small module can draw just the first few particles. */
+/** Steps of the R2 sequence. Any run of its points covers the unit square evenly, so a small module can draw only the first few. */
 const BAND_STEP: f64 = 0.7548776662466927;
 const BIN_STEP: f64 = 0.5698402909980532;
 
@@ -71,7 +72,8 @@ export class DirectionSpectrum {
             const band: i32 = findWeightedIndex(this.bandWeights, 0, BAND_COUNT, totalWeight * getFraction(sequenceIndex * BAND_STEP));
             const bandPower: f64 = this.bandPowers[band];
             const targetPower: f64 = bandPower * getFraction(sequenceIndex * BIN_STEP);
-            this.writePosition(particles, offset, findWeightedIndex(this.power, this.bandEdges[band], this.bandEdges[band + 1], targetPower));
+            const bin: i32 = findWeightedIndex(this.power, this.bandEdges[band], this.bandEdges[band + 1], targetPower);
+            this.writePosition(particles, offset, bin);
             particles[offset + PARTICLE_POWER] = bandPower;
             particles[offset + PARTICLE_RANGE] = (band >> 2) as f64;
         }
@@ -96,18 +98,18 @@ export class DirectionSpectrum {
 
     /**
      * A panned sound stays at its energy vector, between its speakers. Diffuse sound has short vectors in random directions,
-     * which would look like a source in the middle, so they are lengthened until they fill the room.
+     * which would look like a source in the middle, so they are pushed out towards the wall. Their height is kept.
      */
     private writePosition(particles: Float32Array, offset: i32, bin: i32): void {
         const x: f64 = this.weightedX[bin] / this.power[bin];
         const y: f64 = this.weightedY[bin] / this.power[bin];
         const z: f64 = this.weightedZ[bin] / this.power[bin];
-        const length: f64 = Math.sqrt(x * x + y * y + z * z);
-        const diffuseLength: f64 = Math.sqrt(Math.sqrt(length));
-        const scale: f64 = length > 0 ? 1 + this.getDiffuseness(bin) * (diffuseLength / length - 1) : 1;
+        const wallFraction: f64 = Math.sqrt((x * x + y * y) / (1 - z * z));
+        const diffuseWallFraction: f64 = Math.cbrt(wallFraction);
+        const scale: f64 = wallFraction > 0 ? 1 + this.getDiffuseness(bin) * (diffuseWallFraction / wallFraction - 1) : 1;
         particles[offset + PARTICLE_X] = x * scale;
         particles[offset + PARTICLE_Y] = y * scale;
-        particles[offset + PARTICLE_Z] = z * scale;
+        particles[offset + PARTICLE_Z] = z;
     }
 
     /** Returns 0 when the bins around `centreBin` agree on a direction, rising to 1 as they scatter. */

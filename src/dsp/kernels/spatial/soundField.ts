@@ -1,6 +1,6 @@
 import { MAX_SOURCE_CHANNELS, MAX_SOURCES } from '../limits';
 import { HandlePool, NO_HANDLE } from '../pool';
-import { FIELD_PARTICLE_COUNT, FIELD_WINDOW_SIZE, HEIGHT_PARTICLE_COUNT, PARTICLE_STRIDE } from './constants';
+import { FIELD_PARTICLE_COUNT, HEIGHT_PARTICLE_COUNT, PARTICLE_STRIDE } from './constants';
 import { DirectionSpectrum } from './DirectionSpectrum';
 import { PairSpectrum } from './PairSpectrum';
 import { ChannelHistory, SourceHistory } from './SourceHistory';

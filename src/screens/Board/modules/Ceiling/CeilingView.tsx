@@ -3,6 +3,7 @@ import { useTheme } from 'styled-components/native';
 import { t } from '@/localisation';
 import Layer from '../shared/Layer';
 import ModuleMessage from '../shared/ModuleMessage';
+import FrequencyLegend from '../shared/room/FrequencyLegend';
 import Particles from '../shared/room/Particles';
 import SpeakerGlyphs from '../shared/room/SpeakerGlyphs';
 import SpeakerLamps from '../shared/room/SpeakerLamps';
@@ -17,7 +18,7 @@ import Pictogram from './pictogram.svg';
 function CeilingMeter({ context }: ModuleViewProps): ReactElement {
     const { palette } = useTheme();
     const marks = useMarks(startPainter, context);
-    const { summary, panel, tiles } = layOutCeiling(context);
+    const { summary, panel, tiles, legend } = layOutCeiling(context);
     const colour = palette[context.settings.colourIdx];
 
     return (
@@ -31,6 +32,7 @@ function CeilingMeter({ context }: ModuleViewProps): ReactElement {
                 <Particles marks={marks} />
                 <SpeakerLamps marks={marks} colour={colour} />
             </Layer>
+            {legend && <FrequencyLegend placement={legend} width={context.width} />}
         </>
     );
 }

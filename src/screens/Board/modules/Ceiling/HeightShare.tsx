@@ -4,7 +4,7 @@ import LiveText from '@/components/LiveText';
 import { Caption } from '@/components/Typography';
 import { t } from '@/localisation';
 import type { Marks } from '../shared/useMarks';
-import type { CeilingLayout } from './geometry';
+import { type CeilingLayout, SHARE_WIDTH_EM } from './geometry';
 import { HEIGHT_SHARE_MARK } from './painter';
 
 interface HeightShareProps {
@@ -12,7 +12,7 @@ interface HeightShareProps {
     marks: Marks;
 }
 
-const MIN_WIDTH_FOR_LONG_CAPTION = 210;
+const LONG_CAPTION_WIDTH = 110;
 
 const Container = styled.View<{ $isBesidePanel: boolean }>`
     flex-direction: ${({ $isBesidePanel }) => ($isBesidePanel ? 'column' : 'row')};
@@ -23,7 +23,8 @@ const Container = styled.View<{ $isBesidePanel: boolean }>`
 
 /** The height speakers' share of the source's energy. */
 export default function HeightShare({ summary: { bounds, fontSize, isBesidePanel }, marks }: HeightShareProps): ReactElement {
-    const hasLongCaption = isBesidePanel || bounds.width >= MIN_WIDTH_FOR_LONG_CAPTION;
+    const figureWidth = fontSize * SHARE_WIDTH_EM;
+    const hasLongCaption = bounds.width - (isBesidePanel ? 0 : figureWidth) >= LONG_CAPTION_WIDTH;
     return (
         <Container $isBesidePanel={isBesidePanel} style={{ width: bounds.width, height: bounds.height }}>
             <Caption allowFontScaling={false}>{t(hasLongCaption ? 'ceiling-share-caption' : 'ceiling-share-caption-short')}</Caption>
@@ -31,7 +32,7 @@ export default function HeightShare({ summary: { bounds, fontSize, isBesidePanel
                 text={marks.get(HEIGHT_SHARE_MARK)}
                 label={t('ceiling-share')}
                 fontSize={fontSize}
-                width={fontSize * 3.1}
+                width={figureWidth}
                 align={isBesidePanel ? 'left' : 'right'}
                 testID={HEIGHT_SHARE_MARK}
             />

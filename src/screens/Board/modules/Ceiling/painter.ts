@@ -2,7 +2,7 @@ import { sumSpeakerPowers } from '@/dsp/spatial/directions';
 import { soundFieldAnalysis } from '@/metering/spatial/soundField';
 import { combineUnsubscribes } from '@/utility/Emitter';
 import { createFigureThrottle, NO_READING } from '../shared/figures';
-import { getGlowBrightness, getLevelFraction } from '../shared/room/levelScale';
+import { getBrightness, getLevelFraction } from '../shared/room/levelScale';
 import { startScopePainter } from '../shared/room/startScopePainter';
 import type { StartPainter } from '../types';
 import { layOutCeiling } from './geometry';
@@ -14,7 +14,7 @@ export const startPainter: StartPainter = (context, setMark) => {
     const isFigureDue = createFigureThrottle();
 
     const unsubscribe = context.subscribe(context.source.id, soundFieldAnalysis, ({ timeMs, channelPowers, snapshots }) => {
-        tiles.forEach(({ channel, glowMark }) => setMark(glowMark, getGlowBrightness(channelPowers[channel], context.settings)));
+        tiles.forEach(({ channel, glowMark }) => setMark(glowMark, getBrightness(channelPowers[channel], context.settings)));
         if (!isFigureDue(timeMs)) {
             return;
         }

@@ -7,11 +7,13 @@ import { selectLabelledTicks } from '../shared/detail';
 import Layer from '../shared/Layer';
 import LivePath from '../shared/LivePath';
 import ModuleMessage from '../shared/ModuleMessage';
-import { formatPoint, formatRectangle } from '../shared/pathData';
-import type { Rectangle } from '../shared/room/shapes';
+import { formatPoint } from '../shared/pathData';
+import type { Plot } from '../shared/plot';
+import { formatRoundedRectangle } from '../shared/room/shapes';
 import ScaleLabel from '../shared/ScaleLabel';
 import useMarks from '../shared/useMarks';
 import type { Detail, ModuleViewProps } from '../types';
+import Footnote from './Footnote';
 import { getCorrelationX, layOutCorrelation, SCALE_HEIGHT } from './geometry';
 import { startPainter } from './painter';
 import Pictogram from './pictogram.svg';
@@ -20,16 +22,21 @@ import RowText from './RowText';
 
 const TICKS = [-1, -0.5, 0, 0.5, 1];
 const TICK_ANCHORS = ['start', 'middle', 'end'] as const;
+const MIN_WIDTH_FOR_SCALE = 46;
 const MIN_WIDTH_FOR_ALL_TICKS = 170;
 
-function formatTicks(bars: readonly Rectangle[], values: readonly number[]): string {
+function formatTicks(bars: readonly Plot[], values: readonly number[]): string {
     return bars.flatMap((bar) => values.map((value) => `M${formatPoint(getCorrelationX(bar, value), bar.y)}v${bar.height}`)).join('');
 }
 
-function Scale({ bar, detail }: { bar: Rectangle; detail: Detail }): ReactElement[] {
+function Scale({ bar, detail }: { bar: Plot; detail: Detail }): ReactElement[] {
+    if (bar.width < MIN_WIDTH_FOR_SCALE) {
+        return [];
+    }
     const ticks = selectLabelledTicks(TICKS, detail === 'full' && bar.width < MIN_WIDTH_FOR_ALL_TICKS ? 'reduced' : detail);
+    const y = bar.y + bar.height + SCALE_HEIGHT - 5;
     return ticks.map((value) => (
-        <ScaleLabel key={value} x={getCorrelationX(bar, value)} y={bar.y + bar.height + SCALE_HEIGHT - 5} anchor={TICK_ANCHORS[Math.trunc(value) + 1]}>
+        <ScaleLabel key={value} x={getCorrelationX(bar, value)} y={y} anchor={TICK_ANCHORS[Math.trunc(value) + 1]}>
             {formatSignedNumber(value)}
         </ScaleLabel>
     ));
@@ -41,25 +48,28 @@ function CorrelationMeter({ context, rows }: ModuleViewProps & { rows: readonly 
     const marks = useMarks(startPainter, context);
     const layout = layOutCorrelation(context, rows.length);
     const bars = layout.rows.map(({ bar }) => bar);
-    const formatTracks = (from: number, to: number): string => (
-        bars.map((bar) => formatRectangle(getCorrelationX(bar, from), bar.y, getCorrelationX(bar, to), bar.y + bar.height)).join('')
-    );
+    const colour = palette[settings.colourIdx];
+    const tracks = bars.map((bar) => formatRoundedRectangle(bar, Math.min(3, bar.height / 4))).join('');
+    const { hasScale, hasFootnote, hasKey } = layout.footer;
+    const isGrouped = settings.correlationRows === 'groups';
 
     return (
         <>
             <Layer width={width} height={height}>
-                <Path d={formatTracks(-1, 1)} fill={detail === 'minimal' ? colours.control : colours.plot} />
-                <Path d={formatTracks(-1, 0)} fill={colours.danger} fillOpacity={0.06} />
-                <Path d={formatTicks(bars, [-0.5, 0.5])} stroke={colours.grid} />
+                <Path d={tracks} fill={colours.control} />
+                <Path d={formatTicks(bars, [-0.5, 0.5])} stroke={colours.gridStrong} strokeOpacity={0.5} />
                 <Path d={formatTicks(bars, [0])} stroke={colours.gridStrong} />
-                {layout.lastBars.map((bar) => <Scale key={bar.x} bar={bar} detail={detail} />)}
+                {hasScale && layout.lastBars.map((bar) => <Scale key={bar.x} bar={bar} detail={detail} />)}
             </Layer>
             <Layer width={width} height={height}>
-                <LivePath marks={marks} name="positive" fill={palette[settings.colourIdx]} />
+                <LivePath marks={marks} name="positive" fill={colour} fillOpacity={0.85} />
                 <LivePath marks={marks} name="negative" fill={colours.danger} />
                 <LivePath marks={marks} name="minimum" fill={colours.text} />
             </Layer>
-            {detail !== 'minimal' && bars.map((_bar, index) => <RowText key={index} row={rows[index]} rowIndex={index} layout={layout} marks={marks} />)}
+            {detail !== 'minimal' && bars.map((_bar, index) => (
+                <RowText key={index} row={rows[index]} rowIndex={index} layout={layout} marks={marks} />
+            ))}
+            {hasFootnote && <Footnote hiddenRowCount={rows.length - bars.length} isGrouped={isGrouped} hasKey={hasKey} />}
         </>
     );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import LiveText from '@/components/LiveText';
-import { Label } from '@/components/Typography';
 import { t } from '@/localisation';
 import { getSourceName } from '@/utility/connectionText';
+import SmallLabel from '../shared/SmallLabel';
 import type { Marks } from '../shared/useMarks';
 import type { CorrelationLayout } from './geometry';
 import { getFigureMark } from './painter';
@@ -23,8 +23,6 @@ const Container = styled.View`
     justify-content: space-between;
 `;
 
-const RowName = styled(Label).attrs({ numberOfLines: 1, allowFontScaling: false })``;
-
 function getRowName(row: CorrelationRow): string {
     return 'name' in row ? t(`speaker-pair-${row.name}`) : row.group || getSourceName(row.sources[0]);
 }
@@ -35,7 +33,7 @@ export default function RowText({ row, rowIndex, layout, marks }: RowTextProps):
     const figureMark = getFigureMark(rowIndex);
     return (
         <Container style={{ left: x, top: y, width, height }}>
-            <RowName $colour="textSecondary" style={{ width: nameWidth, fontSize: layout.nameFontSize }}>{name}</RowName>
+            <SmallLabel style={{ width: nameWidth, fontSize: layout.nameFontSize }}>{name}</SmallLabel>
             <LiveText
                 text={marks.get(figureMark)}
                 label={t('name' in row ? 'correlation-of-pair' : 'correlation-of-downmix', { name })}

@@ -5,12 +5,13 @@ import { findSpeakerPairs } from '@/stream/speakerPairs';
 import { clamp } from '@/utility/clamp';
 import { createFigureThrottle, NO_READING } from '../shared/figures';
 import { formatRectangle } from '../shared/pathData';
-import type { Rectangle } from '../shared/room/shapes';
+import type { Plot } from '../shared/plot';
 import type { ModuleContext, SetMark, StartPainter } from '../types';
 import { getCorrelationX, layOutCorrelation, type RowLayout } from './geometry';
 import { getDownmixRows, getRows } from './rows';
 
 const MARKER_HALF_WIDTH = 1;
+const MARKER_OVERHANG = 2;
 
 export function getFigureMark(rowIndex: number): string {
     return `correlation-${rowIndex}`;
@@ -26,13 +27,13 @@ function formatCorrelation(correlation: Correlation | null): string {
     return `${hundredths === 0 ? '' : sign}${Math.floor(hundredths / 100)}.${Math.floor(hundredths / 10) % 10}${hundredths % 10}`;
 }
 
-function formatSpan(bar: Rectangle, from: number, to: number): string {
+function formatSpan(bar: Plot, from: number, to: number): string {
     return formatRectangle(getCorrelationX(bar, from), bar.y, getCorrelationX(bar, to), bar.y + bar.height);
 }
 
-function formatMarker(bar: Rectangle, correlation: number, overhang: number): string {
+function formatMarker(bar: Plot, correlation: number): string {
     const x = clamp(getCorrelationX(bar, correlation), bar.x + MARKER_HALF_WIDTH, bar.x + bar.width - MARKER_HALF_WIDTH);
-    return formatRectangle(x - MARKER_HALF_WIDTH, bar.y - overhang, x + MARKER_HALF_WIDTH, bar.y + bar.height + overhang);
+    return formatRectangle(x - MARKER_HALF_WIDTH, bar.y - MARKER_OVERHANG, x + MARKER_HALF_WIDTH, bar.y + bar.height + MARKER_OVERHANG);
 }
 
 function paintBars(rows: readonly RowLayout[], correlations: CorrelationReading['correlations'], setMark: SetMark): void {
@@ -41,7 +42,7 @@ function paintBars(rows: readonly RowLayout[], correlations: CorrelationReading[
         const correlation = correlations[index];
         if (correlation) {
             paths[correlation.value < 0 ? 'negative' : 'positive'] += formatSpan(bar, 0, correlation.value);
-            paths.minimum += formatMarker(bar, correlation.recentMinimum, 2);
+            paths.minimum += formatMarker(bar, correlation.recentMinimum);
         }
     });
     setMark('positive', paths.positive);
@@ -53,7 +54,8 @@ function defineAnalysis(context: ModuleContext): AnalysisDefinition<CorrelationR
     if (context.settings.correlationRows === 'groups') {
         return defineDownmixCorrelation(getDownmixRows(context).map(({ sources }) => sources));
     }
-    return definePairCorrelation(findSpeakerPairs(context.source.speakers).map(({ leftChannel, rightChannel }) => [leftChannel, rightChannel]));
+    const pairs = findSpeakerPairs(context.source.speakers);
+    return definePairCorrelation(pairs.map(({ leftChannel, rightChannel }) => [leftChannel, rightChannel]));
 }
 
 export const startPainter: StartPainter = (context, setMark) => {

@@ -4,7 +4,7 @@ import { useTheme } from 'styled-components/native';
 import Layer from '../shared/Layer';
 import FrequencyLegend from '../shared/room/FrequencyLegend';
 import Particles from '../shared/room/Particles';
-import { formatDisc } from '../shared/room/shapes';
+import { formatCircle } from '../shared/room/shapes';
 import SpeakerGlyphs from '../shared/room/SpeakerGlyphs';
 import SpeakerLamps from '../shared/room/SpeakerLamps';
 import TintedPlot from '../shared/room/TintedPlot';
@@ -17,12 +17,13 @@ export default function ScopeView({ context }: ModuleViewProps): ReactElement {
     const { colours, palette } = useTheme();
     const marks = useMarks(startPainter, context);
     const view = layOutScope(context);
+    const { centre, wallRadius } = view;
     const colour = palette[context.settings.colourIdx];
 
     return (
         <>
             <Layer width={context.width} height={context.height}>
-                <TintedPlot outline={formatDisc(view.centre, view.wallRadius)} centre={view.centre} radius={view.wallRadius} colour={colour} />
+                <TintedPlot outline={formatCircle(centre, wallRadius)} centre={centre} radius={wallRadius} colour={colour} />
                 <Path d={formatGrid(view)} fill="none" stroke={colours.grid} />
                 {context.detail === 'full' && <Path d={formatWallTicks(view)} stroke={colours.gridStrong} />}
                 <Path d={formatListener(view)} fill="none" stroke={colours.gridStrong} strokeLinejoin="round" />

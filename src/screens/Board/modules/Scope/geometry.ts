@@ -1,6 +1,6 @@
 import { getDirection } from '@/dsp/spatial/directions';
 import { getPolarPoint, layOutPlanView, type PlanView } from '../shared/room/planView';
-import { formatDisc, formatPolygon, formatPolyline, sampleCurve } from '../shared/room/shapes';
+import { formatCircle, formatPolygon, formatPolyline, sampleCurve } from '../shared/room/shapes';
 import type { ModuleContext } from '../types';
 
 /** A speaker's cloud sits just in front of it, inside the wall. */
@@ -21,7 +21,7 @@ function formatRadialLines({ centre }: PlanView, stepDegrees: number, innerRadiu
 }
 
 export function formatGrid(view: PlanView): string {
-    const rings = RING_ELEVATIONS.map((elevation) => formatDisc(view.centre, view.unitRadius * getDirection(0, elevation).y));
+    const rings = RING_ELEVATIONS.map((elevation) => formatCircle(view.centre, view.unitRadius * getDirection(0, elevation).y));
     return rings.join('') + formatRadialLines(view, SPOKE_STEP_DEGREES, view.wallRadius * 0.14, view.wallRadius);
 }
 
@@ -34,5 +34,6 @@ export function formatWallTicks(view: PlanView): string {
 /** A head seen from above, with its nose to the front. */
 export function formatListener({ centre, wallRadius }: PlanView): string {
     const radius = 2 + wallRadius * 0.035;
-    return formatPolygon([...sampleCurve(20, 340, (azimuth) => getPolarPoint(centre, radius, azimuth)), getPolarPoint(centre, radius * 1.4, 0)]);
+    const head = sampleCurve(20, 340, (azimuth) => getPolarPoint(centre, radius, azimuth));
+    return formatPolygon([...head, getPolarPoint(centre, radius * 1.4, 0)]);
 }

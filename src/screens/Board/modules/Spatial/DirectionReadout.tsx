@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import LiveText from '@/components/LiveText';
-import { Label } from '@/components/Typography';
 import { t } from '@/localisation';
+import SmallLabel from '../shared/SmallLabel';
 import type { Marks } from '../shared/useMarks';
+import { READOUT_WIDTH_EM } from './geometry';
 
 interface DirectionReadoutProps {
     marks: Marks;
@@ -20,17 +21,19 @@ const Corner = styled.View<{ $side: 'left' | 'right' }>`
     pointer-events: none;
 `;
 
-const AngleName = styled(Label).attrs({ allowFontScaling: false })`
-    font-size: 11px;
-    line-height: 14px;
-`;
-
 /** One angle of the energy vector, in a bottom corner of the module. */
 export default function DirectionReadout({ marks, angle, side, fontSize }: DirectionReadoutProps): ReactElement {
     return (
         <Corner $side={side}>
-            <AngleName aria-hidden $colour="textSecondary">{t(`spatial-${angle}`)}</AngleName>
-            <LiveText text={marks.get(angle)} label={t(`spatial-${angle}-spoken`)} fontSize={fontSize} width={fontSize * 3.6} align={side} testID={angle} />
+            <SmallLabel aria-hidden>{t(`spatial-${angle}`)}</SmallLabel>
+            <LiveText
+                text={marks.get(angle)}
+                label={t(`spatial-${angle}-spoken`)}
+                fontSize={fontSize}
+                width={fontSize * READOUT_WIDTH_EM}
+                align={side}
+                testID={angle}
+            />
         </Corner>
     );
 }

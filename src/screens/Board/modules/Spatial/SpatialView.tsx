@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import styled, { useTheme } from 'styled-components/native';
+import styled from 'styled-components/native';
 import resetIcon from '@/assets/icons/reset.svg';
 import Button from '@/components/Button';
 import { t } from '@/localisation';
-import { clamp } from '@/utility/clamp';
 import useMarks from '../shared/useMarks';
 import type { ModuleViewProps } from '../types';
 import { DEFAULT_ORIENTATION, turnCamera } from './camera';
@@ -27,11 +26,10 @@ const ResetCorner = styled.View`
 `;
 
 export default function SpatialView({ context }: ModuleViewProps): ReactElement {
-    const { width, height, detail, settings } = context;
-    const { palette } = useTheme();
+    const { width, height } = context;
     const [orientation, setOrientation] = useState(DEFAULT_ORIENTATION);
     const marks = useMarks(startPainter, context, orientation);
-    const readoutFontSize = clamp(Math.round(Math.min(width, height) / 16), 13, 32);
+    const room = layOutRoom(context, orientation);
 
     const pan = usePanGesture({
         runOnJS: true,
@@ -58,13 +56,13 @@ export default function SpatialView({ context }: ModuleViewProps): ReactElement 
                     onAccessibilityAction={handleAccessibilityAction}
                     style={{ width, height }}
                 >
-                    <RoomScene room={layOutRoom(context, orientation)} marks={marks} colour={palette[settings.colourIdx]} />
+                    <RoomScene context={context} room={room} marks={marks} />
                 </View>
             </GestureDetector>
-            {detail === 'full' && (
+            {room.readoutFontSize !== null && (
                 <>
-                    <DirectionReadout marks={marks} angle="azimuth" side="left" fontSize={readoutFontSize} />
-                    <DirectionReadout marks={marks} angle="elevation" side="right" fontSize={readoutFontSize} />
+                    <DirectionReadout marks={marks} angle="azimuth" side="left" fontSize={room.readoutFontSize} />
+                    <DirectionReadout marks={marks} angle="elevation" side="right" fontSize={room.readoutFontSize} />
                 </>
             )}
             {orientation !== DEFAULT_ORIENTATION && (

@@ -1,6 +1,7 @@
 import { getDirection, RADIANS_PER_DEGREE, type Vector } from '@/dsp/spatial/directions';
 import { clamp } from '@/utility/clamp';
-import type { Point, Rectangle } from '../shared/room/shapes';
+import type { Plot } from '../shared/plot';
+import type { Point } from '../shared/room/shapes';
 
 /** Degrees. At yaw 0 the camera is behind the listener; `pitch` is its angle above ear level. */
 export interface Orientation {
@@ -19,7 +20,8 @@ export interface Camera {
     project(vector: Vector): ProjectedPoint;
 }
 
-export const DEFAULT_ORIENTATION: Orientation = { yaw: 0, pitch: 22 };
+/** Turned a little, or ahead and overhead would look the same; less than 30°, so that every left speaker stays on the left. */
+export const DEFAULT_ORIENTATION: Orientation = { yaw: 16, pitch: 20 };
 
 const MIN_PITCH = 5;
 const MAX_PITCH = 90;
@@ -47,7 +49,7 @@ function createProjection({ yaw, pitch }: Orientation, origin: Point, scale: num
 }
 
 /** Returns the camera that shows the dome as large as `bounds` allow. `floorZ` is the height of the lowest thing drawn. */
-export function fitCamera(orientation: Orientation, bounds: Rectangle, floorZ: number): Camera {
+export function fitCamera(orientation: Orientation, bounds: Plot, floorZ: number): Camera {
     const nearestFloorPoint = { ...getDirection(180 - orientation.yaw), z: floorZ };
     const extentBelow = createProjection(orientation, { x: 0, y: 0 }, 1)(nearestFloorPoint).y;
     const scale = Math.max(4, Math.min(bounds.width / (2 * SILHOUETTE_RADIUS), bounds.height / (SILHOUETTE_RADIUS + extentBelow)));

@@ -2,7 +2,7 @@ import { type FieldSnapshot, SNAPSHOT_COUNT, soundFieldAnalysis } from '@/meteri
 import { createFigureThrottle, NO_READING } from '../shared/figures';
 import { formatPoint } from '../shared/pathData';
 import { createLampPainter } from '../shared/room/lampPainter';
-import { getGlowBrightness, getLevelFraction } from '../shared/room/levelScale';
+import { getBrightness, getLevelFraction } from '../shared/room/levelScale';
 import { memoiseBySnapshot } from '../shared/room/memoiseBySnapshot';
 import { formatDisc } from '../shared/room/shapes';
 import type { SetMark, StartPainter } from '../types';
@@ -32,7 +32,7 @@ function formatTrail(points: readonly string[]): string {
 /** `snapshot` is null in silence. */
 function paintVector({ camera, listener }: Room, snapshot: FieldSnapshot | null, setMark: SetMark): void {
     if (!snapshot) {
-        ['vector', 'vector-tip', 'vector-shadow'].forEach((name) => setMark(name, ''));
+        ['vector', 'vector-tip', 'vector-plane'].forEach((name) => setMark(name, ''));
         return;
     }
     const { x, y } = snapshot.energyVector;
@@ -41,7 +41,7 @@ function paintVector({ camera, listener }: Room, snapshot: FieldSnapshot | null,
     const shaft = `M${formatPoint(listener.x, listener.y)}L${formatPoint(tip.x, tip.y)}`;
     setMark('vector', shaft);
     setMark('vector-tip', formatDisc(tip, (2.5 + camera.scale / 55) * tip.magnification));
-    setMark('vector-shadow', `${shaft}L${formatPoint(foot.x, foot.y)}z`);
+    setMark('vector-plane', `${shaft}L${formatPoint(foot.x, foot.y)}z`);
 }
 
 export const startPainter: StartPainter<Orientation> = (context, setMark, orientation = DEFAULT_ORIENTATION) => {
@@ -58,7 +58,7 @@ export const startPainter: StartPainter<Orientation> = (context, setMark, orient
     return context.subscribe(source.id, soundFieldAnalysis, (reading) => {
         const { timeMs, channelPowers, snapshots } = reading;
         paintLamps(reading);
-        room.speakers.forEach(({ channel, glowMark }) => setMark(glowMark, getGlowBrightness(channelPowers[channel], settings)));
+        room.speakers.forEach(({ channel, glowMark }) => setMark(glowMark, getBrightness(channelPowers[channel], settings)));
 
         const current = hasSignal(snapshots[0]) ? snapshots[0] : null;
         paintVector(room, current, setMark);

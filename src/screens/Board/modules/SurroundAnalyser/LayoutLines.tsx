@@ -4,31 +4,38 @@ import { useTheme } from 'styled-components/native';
 import { t } from '@/localisation';
 import { formatSignedNumber } from '@/utility/formatNumber';
 import { selectLabelledTicks } from '../shared/detail';
-import { formatDisc } from '../shared/room/shapes';
+import { estimateLabelWidth } from '../shared/room/glyphs';
+import { formatCircle } from '../shared/room/shapes';
 import ScaleLabel from '../shared/ScaleLabel';
 import type { ModuleViewProps } from '../types';
 import { type AnalyserLayout, formatSpokes, getLevelRings } from './geometry';
 
+const MIN_RADIUS_FOR_LABELS = 40;
+
 /** The level rings with their labels, which run down the back where no speaker stands, and a line to each speaker. */
 export default function LayoutLines({ context, layout }: ModuleViewProps & { layout: AnalyserLayout }): ReactElement {
     const { colours } = useTheme();
-    const { centre, unitRadius, bounds, fontSize } = layout;
+    const { centre, unitRadius, fontSize } = layout;
     const rings = getLevelRings(context, layout);
-    const labelWidth = fontSize * 2.4;
+    const detail = unitRadius < MIN_RADIUS_FOR_LABELS ? 'minimal' : context.detail;
+    const grid = formatSpokes(layout) + rings.map(({ radius }) => formatCircle(centre, radius)).join('');
 
     return (
         <>
-            <Path d={formatSpokes(layout) + rings.map(({ radius }) => formatDisc(centre, radius)).join('')} fill="none" stroke={colours.grid} />
-            {selectLabelledTicks(rings, context.detail).map(({ levelDb, radius }) => (
-                <G key={levelDb}>
-                    <Rect x={centre.x - labelWidth / 2} y={centre.y + radius - fontSize / 2} width={labelWidth} height={fontSize} fill={colours.plot} />
-                    <ScaleLabel x={centre.x} y={centre.y + radius} fontSize={fontSize}>{formatSignedNumber(levelDb)}</ScaleLabel>
-                </G>
-            ))}
+            <Path d={grid} fill="none" stroke={colours.gridStrong} strokeOpacity={0.55} />
+            {selectLabelledTicks(rings, detail).map(({ levelDb, radius }, index) => {
+                const level = formatSignedNumber(levelDb);
+                const text = index === 0 ? t('surround-level', { level }) : level;
+                const width = estimateLabelWidth(text, fontSize) + fontSize;
+                const y = centre.y + radius;
+                return (
+                    <G key={levelDb}>
+                        <Rect x={centre.x - width / 2} y={y - fontSize * 0.7} width={width} height={fontSize * 1.2} fill={colours.plot} />
+                        <ScaleLabel x={centre.x} y={y} fontSize={fontSize}>{text}</ScaleLabel>
+                    </G>
+                );
+            })}
             <Circle cx={centre.x} cy={centre.y} r={unitRadius} fill="none" stroke={colours.gridStrong} />
-            {context.detail !== 'minimal' && (
-                <ScaleLabel x={bounds.x + bounds.width} y={bounds.y + fontSize / 2 + 1} anchor="end" fontSize={fontSize}>{t('surround-unit')}</ScaleLabel>
-            )}
         </>
     );
 }

@@ -10,6 +10,7 @@ import SpeakerLamps from '../shared/room/SpeakerLamps';
 import useMarks from '../shared/useMarks';
 import type { ModuleViewProps } from '../types';
 import { createBezelSegments } from './bezel';
+import EnergyPolygons from './EnergyPolygons';
 import { layOutAnalyser } from './geometry';
 import LayoutLines from './LayoutLines';
 import { startPainter } from './painter';
@@ -21,13 +22,12 @@ export default function SurroundAnalyserView({ context }: ModuleViewProps): Reac
     const { centre, unitRadius, bounds, fontSize } = layout;
     const { lines, glyphs, phase } = context.settings.partAlpha;
     const colour = palette[context.settings.colourIdx];
-    const strokeWidth = unitRadius > 160 ? 2 : 1.5;
     const bezelTrack = createBezelSegments(layout).map((segment) => segment.formatInPhase(1)).join('');
 
     const legendItems = [
-        { colour, label: t('surround-legend-bed') },
-        ...(layout.heightSpeakers.length > 0 ? [{ colour: colours.text, label: t('surround-legend-height'), isOutline: true }] : []),
-        { colour: colours.text, label: t('surround-legend-centroid') },
+        { colour, label: t('room-layer-ear') },
+        ...(layout.heightSpeakers.length > 0 ? [{ colour: colours.text, label: t('room-layer-top'), isOutline: true }] : []),
+        { colour: colours.text, label: t('surround-centroid') },
     ];
 
     return (
@@ -41,14 +41,13 @@ export default function SurroundAnalyserView({ context }: ModuleViewProps): Reac
             <Layer {...bounds}>
                 {phase !== 'hidden' && (
                     <>
+                        <LivePath marks={marks} name="uncorrelated" fill={colours.textSecondary} fillOpacity={phase} />
                         <LivePath marks={marks} name="in-phase" fill={colours.pass} fillOpacity={phase} />
                         <LivePath marks={marks} name="out-of-phase" fill={colours.danger} fillOpacity={phase} />
                     </>
                 )}
-                <LivePath marks={marks} name="ear-level-polygon" fill={colour} fillOpacity={0.26} stroke={colour} strokeWidth={strokeWidth} strokeLinejoin="round" />
                 {glyphs !== 'hidden' && <SpeakerLamps marks={marks} colour={colour} opacity={glyphs} />}
-                <LivePath marks={marks} name="height-polygon" fill={colours.text} fillOpacity={0.07} stroke={colours.text} strokeOpacity={0.75} strokeLinejoin="round" />
-                <LivePath marks={marks} name="centroid" fill={colours.text} stroke={colours.text} strokeOpacity={0.25} strokeWidth={4 * strokeWidth} />
+                <EnergyPolygons marks={marks} layout={layout} colour={colour} />
             </Layer>
             {layout.legend && <Legend placement={layout.legend} items={legendItems} />}
         </>

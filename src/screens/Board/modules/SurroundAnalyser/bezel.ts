@@ -7,6 +7,8 @@ import { canFormImage, getNeighbours } from './neighbours';
 /** The phase meter between two neighbouring ear-level speakers. It fills from its middle towards both. */
 export interface BezelSegment {
     channels: [number, number];
+    /** A tick at the middle. */
+    uncorrelatedPath: string;
     /** Returns the solid band for a correlation from 0 to 1. */
     formatInPhase(magnitude: number): string;
     /** Returns the broken band for a correlation from 0 to -1, given its magnitude. */
@@ -17,12 +19,13 @@ const SEGMENT_GAP = 4;
 const STEP_COUNT = 20;
 const TOOTH_FILL_FRACTION = 0.55;
 
-/** Rounds the magnitude to a step, and formats each step at most once. Nothing is drawn near zero. */
+/** Rounds the magnitude to a step, and formats each step at most once. */
 function memoiseBySteps(format: (magnitude: number) => string): (magnitude: number) => string {
     const paths = new Array<string | undefined>(STEP_COUNT + 1).fill(undefined);
     return (magnitude) => {
         const step = Math.round(magnitude * STEP_COUNT);
-        return step === 0 ? '' : (paths[step] ??= format(step / STEP_COUNT));
+        paths[step] ??= format(step / STEP_COUNT);
+        return paths[step];
     };
 }
 
@@ -54,6 +57,7 @@ export function createBezelSegments(layout: AnalyserLayout): BezelSegment[] {
         const halfSpan = (spanDegrees - gapDegrees) / 2;
         return {
             channels: [first.channel, second.channel],
+            uncorrelatedPath: formatTeeth(layout, middle, 0),
             formatInPhase: memoiseBySteps((magnitude) => formatBand(layout, middle - halfSpan * magnitude, middle + halfSpan * magnitude)),
             formatOutOfPhase: memoiseBySteps((magnitude) => formatTeeth(layout, middle, halfSpan * magnitude)),
         };

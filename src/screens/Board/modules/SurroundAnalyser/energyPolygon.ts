@@ -3,12 +3,14 @@ import { formatPoint } from '../shared/pathData';
 import type { Point } from '../shared/room/shapes';
 import { canFormImage, getNeighbours } from './neighbours';
 
+type FormatPolygon = (channelRadii: readonly number[]) => string;
+
 /** Beside a much quieter neighbour, a corner gets a shoulder. Without one, a lone speaker's polygon would have no area. */
 const SHOULDER_DEGREES = 11;
 const SHOULDER_RADIUS_FRACTION = 0.7;
 
 /** Returns a function that formats one layer's polygon from each channel's radius. It has a corner in each speaker's direction. */
-export function createPolygonFormatter(speakers: readonly DirectionalSpeaker[], centre: Point): (channelRadii: readonly number[]) => string {
+export function createPolygonFormatter(speakers: readonly DirectionalSpeaker[], centre: Point): FormatPolygon {
     const edges = getNeighbours(speakers).map((neighbours) => {
         const { first, second, spanDegrees } = neighbours;
         const [sinSpan, sinShoulder, sinRest] = [spanDegrees, SHOULDER_DEGREES, spanDegrees - SHOULDER_DEGREES]

@@ -1,5 +1,6 @@
 import { type DirectionalSpeaker, getDirectionalSpeakers } from '@/dsp/spatial/directions';
 import { clamp } from '@/utility/clamp';
+import { getRoundLevels } from '../shared/plot';
 import { getPolarPoint, layOutPlanView, type PlanView } from '../shared/room/planView';
 import { formatPolyline } from '../shared/room/shapes';
 import type { ModuleContext } from '../types';
@@ -11,8 +12,8 @@ export interface AnalyserLayout extends PlanView {
     bezelInnerRadius: number;
 }
 
-const RING_STEPS_DB = [1, 2, 3, 6, 12, 24, 48];
-const MIN_RING_SPACING = 17;
+const MIN_RING_SPACING = 14;
+const MAX_RING_COUNT = 7;
 
 function getBezelWidth(wallRadius: number): number {
     return clamp(Math.round(wallRadius / 15), 4, 16);
@@ -33,9 +34,8 @@ export function layOutAnalyser(context: ModuleContext): AnalyserLayout {
 export function getLevelRings({ settings }: ModuleContext, { unitRadius }: AnalyserLayout): Array<{ levelDb: number; radius: number }> {
     const { scaleMinDb, scaleMaxDb } = settings;
     const pointsPerDb = unitRadius / (scaleMaxDb - scaleMinDb);
-    const stepDb = RING_STEPS_DB.find((step) => step * pointsPerDb >= MIN_RING_SPACING) ?? Math.max(...RING_STEPS_DB);
-    const outermostDb = Math.floor(scaleMaxDb / stepDb) * stepDb;
-    return Array.from({ length: Math.ceil((outermostDb - scaleMinDb) / stepDb) }, (_value, index) => outermostDb - index * stepDb)
+    const minSpacing = Math.max(MIN_RING_SPACING, unitRadius / MAX_RING_COUNT);
+    return getRoundLevels(scaleMinDb, scaleMaxDb, unitRadius, minSpacing)
         .map((levelDb) => ({ levelDb, radius: (levelDb - scaleMinDb) * pointsPerDb }))
         .filter(({ radius }) => radius > MIN_RING_SPACING / 2 && radius < unitRadius - MIN_RING_SPACING / 2);
 }

@@ -1,5 +1,5 @@
-import { type CorrelationReading, definePairCorrelation } from '@/metering/spatial/correlation';
-import { type FieldReading, soundFieldAnalysis } from '@/metering/spatial/soundField';
+import { definePairCorrelation } from '@/metering/spatial/correlation';
+import { soundFieldAnalysis } from '@/metering/spatial/soundField';
 import { combineUnsubscribes, type Unsubscribe } from '@/utility/Emitter';
 import { createLampPainter } from '../shared/room/lampPainter';
 import { getLevelFraction } from '../shared/room/levelScale';
@@ -10,6 +10,9 @@ import { createBezelSegments } from './bezel';
 import { createPolygonFormatter } from './energyPolygon';
 import { type AnalyserLayout, layOutAnalyser } from './geometry';
 
+/** Unrelated sounds wander this far from zero by chance, which must not flash a warning. */
+const UNCORRELATED_LIMIT = 0.15;
+
 function startFieldPainter(context: ModuleContext, layout: AnalyserLayout, setMark: SetMark): Unsubscribe {
     const { settings, source } = context;
     const { centre, unitRadius } = layout;
@@ -17,7 +20,7 @@ function startFieldPainter(context: ModuleContext, layout: AnalyserLayout, setMa
     const formatHeightPolygon = createPolygonFormatter(layout.heightSpeakers, centre);
     const centroidRadius = 2.5 + unitRadius / 50;
 
-    return context.subscribe(source.id, soundFieldAnalysis, ({ channelPowers, snapshots }: FieldReading) => {
+    return context.subscribe(source.id, soundFieldAnalysis, ({ channelPowers, snapshots }) => {
         const channelRadii = channelPowers.map((power) => unitRadius * getLevelFraction(power, settings));
         setMark('ear-level-polygon', formatEarLevelPolygon(channelRadii));
         setMark('height-polygon', formatHeightPolygon(channelRadii));
@@ -32,10 +35,24 @@ function startBezelPainter(context: ModuleContext, layout: AnalyserLayout, setMa
     const segments = createBezelSegments(layout);
     const definition = definePairCorrelation(segments.map(({ channels }) => channels));
 
-    return context.subscribe(context.source.id, definition, ({ correlations }: CorrelationReading) => {
-        const values = correlations.map((correlation) => correlation?.value ?? 0);
-        setMark('in-phase', segments.map((segment, index) => segment.formatInPhase(Math.max(0, values[index]))).join(''));
-        setMark('out-of-phase', segments.map((segment, index) => segment.formatOutOfPhase(Math.max(0, -values[index]))).join(''));
+    return context.subscribe(context.source.id, definition, ({ correlations }) => {
+        const paths = { inPhase: '', outOfPhase: '', uncorrelated: '' };
+        segments.forEach((segment, index) => {
+            const value = correlations[index]?.value;
+            if (value === undefined) {
+                return;
+            }
+            if (value >= UNCORRELATED_LIMIT) {
+                paths.inPhase += segment.formatInPhase(value);
+            } else if (value <= -UNCORRELATED_LIMIT) {
+                paths.outOfPhase += segment.formatOutOfPhase(-value);
+            } else {
+                paths.uncorrelated += segment.uncorrelatedPath;
+            }
+        });
+        setMark('in-phase', paths.inPhase);
+        setMark('out-of-phase', paths.outOfPhase);
+        setMark('uncorrelated', paths.uncorrelated);
     });
 }
 

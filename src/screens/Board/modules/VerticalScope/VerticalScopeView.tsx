@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
+import { t } from '@/localisation';
 import { selectLabelledTicks } from '../shared/detail';
 import Layer from '../shared/Layer';
 import FrequencyLegend from '../shared/room/FrequencyLegend';
@@ -13,28 +14,31 @@ import ScaleLabel from '../shared/ScaleLabel';
 import useMarks from '../shared/useMarks';
 import type { ModuleViewProps } from '../types';
 import { createDomeGlyphs } from './domeGlyphs';
-import { formatGrid, formatOutline, getElevationLine, GRID_ELEVATIONS, layOutDome } from './geometry';
+import { formatGrid, formatOutline, getLevelLine, layOutDome } from './geometry';
 import { startPainter } from './painter';
 
-/** On a lower dome, the labels of neighbouring elevations would touch. */
-const MIN_SCALE_FOR_ALL_ELEVATIONS = 85;
+const LEVELS = [
+    { heightFraction: 0, name: 'room-layer-ear' },
+    { heightFraction: 0.5, name: 'room-layer-middle' },
+    { heightFraction: 1, name: 'room-layer-top' },
+] as const;
 
 export default function VerticalScopeView({ context }: ModuleViewProps): ReactElement {
     const { colours, palette } = useTheme();
     const marks = useMarks(startPainter, context);
     const dome = layOutDome(context);
     const colour = palette[context.settings.colourIdx];
-    const detail = context.detail === 'full' && dome.verticalScale < MIN_SCALE_FOR_ALL_ELEVATIONS ? 'reduced' : context.detail;
 
     return (
         <>
             <Layer width={context.width} height={context.height}>
                 <TintedPlot outline={formatOutline(dome)} centre={dome.origin} radius={dome.bounds.width / 2} colour={colour} />
                 <Path d={formatGrid(dome)} fill="none" stroke={colours.grid} />
-                <Path d={formatPolyline(getElevationLine(dome, 0))} stroke={colours.gridStrong} />
-                {selectLabelledTicks(GRID_ELEVATIONS, detail).map((elevation) => {
-                    const [{ x, y }] = getElevationLine(dome, elevation);
-                    return <ScaleLabel key={elevation} x={x - 5 - elevation / 12} y={y} anchor="end" fontSize={dome.fontSize}>{`${elevation}°`}</ScaleLabel>;
+                <Path d={formatPolyline(getLevelLine(dome, 0))} stroke={colours.gridStrong} />
+                {selectLabelledTicks(LEVELS, context.detail).map(({ heightFraction, name }) => {
+                    const [{ x, y }] = getLevelLine(dome, heightFraction);
+                    const labelX = x - 5 - 5 * heightFraction;
+                    return <ScaleLabel key={name} x={labelX} y={y} anchor="end" fontSize={dome.fontSize}>{t(name)}</ScaleLabel>;
                 })}
                 <SpeakerGlyphs glyphs={createDomeGlyphs(context, dome)} fontSize={dome.fontSize} />
             </Layer>

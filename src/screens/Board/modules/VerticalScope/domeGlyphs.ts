@@ -1,28 +1,26 @@
 import { type DirectionalSpeaker, getDirectionalSpeakers } from '@/dsp/spatial/directions';
 import { SPEAKERS } from '@/stream/formats';
 import {
-    estimateLabelWidth, formatHeightSpeaker, formatLoudspeaker, getGlyphMetrics, type Glyph, type GlyphMetrics, placeLabel,
+    estimateLabelWidth, formatHeightSpeaker, formatLoudspeaker, getGlyphMetrics, type Glyph, type GlyphMetrics,
+    placeLabel, removeCrowdedLabels,
 } from '../shared/room/glyphs';
 import type { ModuleContext } from '../types';
 import { type Dome, projectOnDome } from './geometry';
 
 const DOWN = { x: 0, y: 1 };
-/** Height labels sit between the speakers, and need this much room. */
-const MIN_SCALE_FOR_HEIGHT_LABELS = 80;
 
 /** Seen from the front, a top rear speaker is exactly behind its top front speaker, so the two share a glyph. */
 function createHeightGlyphs(speakers: readonly DirectionalSpeaker[], dome: Dome, metrics: GlyphMetrics): Glyph[] {
-    const hasLabels = Math.min(dome.horizontalScale * 0.8, dome.verticalScale) >= MIN_SCALE_FOR_HEIGHT_LABELS;
     return speakers.filter(({ azimuth }) => Math.abs(azimuth) <= 90).map((front) => {
         const behind = speakers.filter((other) => other !== front && Math.abs(other.azimuth + front.azimuth) === 180);
         const members = [front, ...behind];
         const centre = projectOnDome(dome, front.direction);
-        const inward = { x: Math.sign(front.azimuth), y: 0 };
+        const inward = { x: 0.9 * Math.sign(front.azimuth), y: -0.35 };
         return {
             channels: members.map(({ channel }) => channel),
             centre,
             path: formatHeightSpeaker(centre, metrics.glyphSize),
-            label: hasLabels ? placeLabel(members.map(({ speaker }) => speaker).join(' '), centre, inward, metrics) : null,
+            label: placeLabel(members.map(({ speaker }) => speaker).join(' '), centre, inward, metrics),
         };
     });
 }
@@ -48,6 +46,6 @@ export function createDomeGlyphs(context: ModuleContext, dome: Dome): Glyph[] {
     const speakers = getDirectionalSpeakers(context.source.speakers);
     return [
         ...createEarLevelGlyphs(speakers.filter(({ isHeight }) => !isHeight), dome, metrics),
-        ...createHeightGlyphs(speakers.filter(({ isHeight }) => isHeight), dome, metrics),
+        ...removeCrowdedLabels(createHeightGlyphs(speakers.filter(({ isHeight }) => isHeight), dome, metrics), context),
     ];
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Column, Row } from '@/components/Layout';
-import { Figure } from '@/components/Typography';
+import SmallLabel from '../SmallLabel';
 import { LEGEND_ROW_HEIGHT, type LegendPlacement } from './legendPlacement';
 
 interface LegendProps {
@@ -34,16 +34,11 @@ const Swatch = styled.View<{ $colour: string; $isOutline: boolean }>`
     background-color: ${({ $colour, $isOutline }) => ($isOutline ? 'transparent' : $colour)};
 `;
 
-const ItemLabel = styled(Figure).attrs({ allowFontScaling: false })`
-    font-size: 11px;
-    line-height: 14px;
-`;
-
 export default function Legend({ placement, items }: LegendProps): ReactElement {
     const children = items.map(({ colour, label, isOutline = false }, index) => (
         <Row key={index} $gap={4}>
             <Swatch $colour={colour} $isOutline={isOutline} />
-            {label !== '' && <ItemLabel $colour="textSecondary">{label}</ItemLabel>}
+            {label !== '' && <SmallLabel>{label}</SmallLabel>}
         </Row>
     ));
     if (placement.direction === 'column') {

@@ -5,7 +5,7 @@ import type { Marks } from '../useMarks';
 import { FREQUENCY_RANGES } from './frequencyRanges';
 import { PARTICLE_MARKS } from './particlePainter';
 
-const FADING_OPACITY = 0.45;
+const HALO_OPACITY = 0.08;
 
 /** The paths that `createParticlePainter` draws into. They go in a moving Layer. */
 export default function Particles({ marks }: { marks: Marks }): ReactElement {
@@ -13,10 +13,12 @@ export default function Particles({ marks }: { marks: Marks }): ReactElement {
     const colours = FREQUENCY_RANGES.map(({ colourIdx }) => palette[colourIdx]);
     return (
         <>
-            {PARTICLE_MARKS.map(({ fading }, range) => (
-                <LivePath key={fading} marks={marks} name={fading} fill={colours[range]} fillOpacity={FADING_OPACITY} />
+            {PARTICLE_MARKS.map(({ halos }, range) => (
+                <LivePath key={halos} marks={marks} name={halos} fill={colours[range]} fillOpacity={HALO_OPACITY} />
             ))}
-            {PARTICLE_MARKS.map(({ fresh }, range) => <LivePath key={fresh} marks={marks} name={fresh} fill={colours[range]} />)}
+            {PARTICLE_MARKS.map(({ particles }, range) => (
+                <LivePath key={particles} marks={marks} name={particles} fill={colours[range]} />
+            ))}
         </>
     );
 }

@@ -14,8 +14,10 @@ export default function SpeakerGlyphs({ glyphs, fontSize }: SpeakerGlyphsProps):
     const { colours } = useTheme();
     return (
         <>
-            <Path d={glyphs.map(({ path }) => path).join('')} fill={colours.grid} stroke={colours.gridStrong} strokeLinejoin="round" />
-            {glyphs.map(({ label }) => label && <ScaleLabel key={label.text} x={label.x} y={label.y} fontSize={fontSize}>{label.text}</ScaleLabel>)}
+            <Path d={glyphs.map(({ path }) => path).join('')} fill={colours.gridStrong} />
+            {glyphs.map(({ label }) => label && (
+                <ScaleLabel key={label.text} x={label.x} y={label.y} fontSize={fontSize}>{label.text}</ScaleLabel>
+            ))}
         </>
     );
 }

@@ -9,7 +9,7 @@ interface SpeakerLampsProps {
     opacity?: number;
 }
 
-const STEP_OPACITIES = [0.2, 0.45, 0.8, 1];
+const STEP_OPACITIES = [0.22, 0.55, 0.85, 1];
 
 /** The paths that `createLampPainter` draws into. They go in a moving Layer. */
 export default function SpeakerLamps({ marks, colour, opacity = 1 }: SpeakerLampsProps): ReactElement {

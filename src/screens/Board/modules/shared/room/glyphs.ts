@@ -1,7 +1,11 @@
 import type { Speaker } from '@/stream/formats';
 import { clamp } from '@/utility/clamp';
 import type { ModuleContext } from '../../types';
-import { formatDisc, formatPolygon, type Point } from './shapes';
+import { formatPolygon, formatRing, formatRoundedRectangle, type Point } from './shapes';
+
+interface Label extends Point {
+    text: string;
+}
 
 export interface Glyph {
     /** The channels that light it. Speakers that a view puts at one point share a glyph. */
@@ -9,7 +13,7 @@ export interface Glyph {
     centre: Point;
     path: string;
     /** Null where there is no room for one. */
-    label: (Point & { text: string }) | null;
+    label: Label | null;
 }
 
 export interface GlyphMetrics {
@@ -40,17 +44,36 @@ export function formatLoudspeaker(centre: Point, outward: Point, glyphSize: numb
     })));
 }
 
+/** A ring, so that it cannot be taken for a particle or a centroid. */
 export function formatHeightSpeaker(centre: Point, glyphSize: number): string {
-    return formatDisc(centre, glyphSize * 0.45);
+    return formatRing(centre, glyphSize * 0.5, glyphSize * 0.28);
 }
 
 /** Returns a label beside the glyph at `centre`, in the direction of the unit vector `outward`. */
-export function placeLabel(text: string, centre: Point, outward: Point, { glyphSize, fontSize, hasLabels }: GlyphMetrics): Glyph['label'] {
+export function placeLabel(text: string, centre: Point, outward: Point, { glyphSize, fontSize, hasLabels }: GlyphMetrics): Label | null {
     if (!hasLabels) {
         return null;
     }
-    const distance = glyphSize / 2 + LABEL_GAP + (Math.abs(outward.x) * estimateLabelWidth(text, fontSize) + Math.abs(outward.y) * fontSize) / 2;
+    const labelExtent = Math.abs(outward.x) * estimateLabelWidth(text, fontSize) + Math.abs(outward.y) * fontSize;
+    const distance = (glyphSize + labelExtent) / 2 + LABEL_GAP;
     return { text, x: centre.x + outward.x * distance, y: centre.y + outward.y * distance };
+}
+
+/** Removes each label that leaves the module, or that touches another label or another glyph. */
+export function removeCrowdedLabels(glyphs: readonly Glyph[], context: ModuleContext): Glyph[] {
+    const { glyphSize, fontSize } = getGlyphMetrics(context);
+    const hasRoom = (glyph: Glyph, label: Label): boolean => {
+        const width = estimateLabelWidth(label.text, fontSize);
+        const touches = (centre: Point, otherWidth: number, otherHeight: number): boolean => (
+            Math.abs(centre.x - label.x) < (width + otherWidth) / 2 && Math.abs(centre.y - label.y) < (fontSize + otherHeight) / 2
+        );
+        const touchesOther = (other: Glyph): boolean => touches(other.centre, glyphSize, glyphSize)
+            || (other.label !== null && touches(other.label, estimateLabelWidth(other.label.text, fontSize) + LABEL_GAP, fontSize));
+        const isInside = Math.min(label.x, context.width - label.x) >= width / 2
+            && Math.min(label.y, context.height - label.y) >= fontSize / 2 - 1;
+        return isInside && !glyphs.some((other) => other !== glyph && touchesOther(other));
+    };
+    return glyphs.map((glyph) => (glyph.label && hasRoom(glyph, glyph.label) ? glyph : { ...glyph, label: null }));
 }
 
 /** The LFE has no direction, so its glyph is a lamp outside the room. Returns no glyph for a format without one. */
@@ -58,9 +81,8 @@ export function createLfeGlyphs(speakers: readonly Speaker[], topLeft: Point, me
     if (!speakers.includes('LFE')) {
         return [];
     }
-    const halfSize = metrics.glyphSize * 0.45;
-    const centre = { x: topLeft.x + halfSize + 1, y: topLeft.y + Math.max(halfSize, metrics.fontSize / 2) + 1 };
-    const corners = [[-1, -1], [1, -1], [1, 1], [-1, 1]].map(([x, y]) => ({ x: centre.x + x * halfSize, y: centre.y + y * halfSize }));
-    const label = placeLabel('LFE', centre, { x: 1, y: 0 }, metrics);
-    return [{ channels: [speakers.indexOf('LFE')], centre, path: formatPolygon(corners), label: label && { ...label, x: label.x + 2 } }];
+    const size = metrics.glyphSize * 0.8;
+    const centre = { x: topLeft.x + size / 2 + 1, y: topLeft.y + Math.max(size, metrics.fontSize) / 2 + 1 };
+    const path = formatRoundedRectangle({ x: centre.x - size / 2, y: centre.y - size / 2, width: size, height: size }, size / 5);
+    return [{ channels: [speakers.indexOf('LFE')], centre, path, label: placeLabel('LFE', centre, { x: 1, y: 0 }, metrics) }];
 }

@@ -9,14 +9,14 @@ export const LEVEL_SCALE_SETTINGS = ['scaleMinDb', 'scaleMaxDb'] as const;
 /** One speaker or one band of a mix sits well below the whole programme's level. */
 export const DEFAULT_LEVEL_SCALE: LevelScale = { scaleMinDb: -72, scaleMaxDb: -12 };
 
-const GLOW_STEP_COUNT = 32;
+const BRIGHTNESS_STEP_COUNT = 32;
 
 /** Returns 0 at or below the bottom of the scale, and 1 at or above its top. */
 export function getLevelFraction(power: number, { scaleMinDb, scaleMaxDb }: LevelScale): number {
     return clamp((powerToDb(power) - scaleMinDb) / (scaleMaxDb - scaleMinDb), 0, 1);
 }
 
-/** The brightness of a Glow. Squaring makes loud speakers stand out, and the steps spare updates that nobody could see. */
-export function getGlowBrightness(power: number, scale: LevelScale): number {
-    return Math.ceil(getLevelFraction(power, scale) ** 2 * GLOW_STEP_COUNT) / GLOW_STEP_COUNT;
+/** How brightly a speaker is lit, from 0 to 1. Squaring makes loud speakers stand out, and the steps spare invisible updates. */
+export function getBrightness(power: number, scale: LevelScale): number {
+    return Math.ceil(getLevelFraction(power, scale) ** 2 * BRIGHTNESS_STEP_COUNT) / BRIGHTNESS_STEP_COUNT;
 }

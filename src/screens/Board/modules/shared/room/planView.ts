@@ -1,26 +1,37 @@
-import { getDirection, getDirectionalSpeakers, type Vector } from '@/dsp/spatial/directions';
+import { type DirectionalSpeaker, getDirection, getDirectionalSpeakers, type Vector } from '@/dsp/spatial/directions';
 import type { ModuleContext } from '../../types';
-import { createLfeGlyphs, formatHeightSpeaker, formatLoudspeaker, getGlyphMetrics, type Glyph, placeLabel } from './glyphs';
-import { LEGEND_COLUMN_WIDTH, LEGEND_ROW_HEIGHT, type LegendPlacement } from './legendPlacement';
-import type { Point, Rectangle } from './shapes';
+import type { Plot } from '../plot';
+import {
+    createLfeGlyphs, formatHeightSpeaker, formatLoudspeaker, getGlyphMetrics, type Glyph, type GlyphMetrics,
+    placeLabel, removeCrowdedLabels,
+} from './glyphs';
+import { chooseLegendDirection, LEGEND_ROW_HEIGHT, type LegendPlacement } from './legendPlacement';
+import type { Point } from './shapes';
 
-/** The room from above, with the front at the top. */
-export interface PlanView {
+interface Circle {
     centre: Point;
-    /** The ear-level glyphs stand just outside this circle. */
+    /** The ear-level glyphs stand just outside this radius. */
     wallRadius: number;
     /** The length on screen of a unit vector at ear level. */
     unitRadius: number;
+}
+
+/** The room from above, with the front at the top. */
+export interface PlanView extends Circle {
     glyphs: Glyph[];
     fontSize: number;
     /** Of the drawing, labels included. */
-    bounds: Rectangle;
+    bounds: Plot;
     legend: LegendPlacement | null;
 }
 
+type Margins = Record<'side' | 'top' | 'bottom', number>;
+
 const GLYPH_GAP = 2;
+const MIN_WALL_RADIUS = 12;
+const MIN_RADIUS_FOR_LABELS = 42;
 /** Height labels sit inside the room, where they would hide a smaller drawing. */
-const MIN_RADIUS_FOR_HEIGHT_LABELS = 64;
+const MIN_RADIUS_FOR_HEIGHT_LABELS = 100;
 
 export function projectFromAbove(centre: Point, radius: number, { x, y }: Vector): Point {
     return { x: centre.x + x * radius, y: centre.y - y * radius };
@@ -30,48 +41,55 @@ export function getPolarPoint(centre: Point, radius: number, azimuth: number): P
     return projectFromAbove(centre, radius, getDirection(azimuth));
 }
 
+/** The space outside the wall for glyphs and labels. No speaker stands straight behind, so there is little at the bottom. */
+function getMargins({ glyphSize, fontSize, hasLabels }: GlyphMetrics): Margins {
+    const glyphMargin = glyphSize + GLYPH_GAP;
+    return { side: glyphMargin + (hasLabels ? 2 * fontSize : 0), top: glyphMargin + (hasLabels ? fontSize + 3 : 0), bottom: 2 };
+}
+
+function fitWallRadius(width: number, height: number, { side, top, bottom }: Margins): number {
+    return Math.max(MIN_WALL_RADIUS, Math.floor(Math.min(width / 2 - side, (height - top - bottom) / 2)));
+}
+
+function createGlyph({ speaker, channel, azimuth, direction, isHeight }: DirectionalSpeaker, circle: Circle, metrics: GlyphMetrics): Glyph {
+    const { glyphSize } = metrics;
+    const outward = getPolarPoint({ x: 0, y: 0 }, 1, azimuth);
+    if (isHeight) {
+        const centre = projectFromAbove(circle.centre, circle.unitRadius, direction);
+        const label = circle.unitRadius >= MIN_RADIUS_FOR_HEIGHT_LABELS ? placeLabel(speaker, centre, outward, metrics) : null;
+        return { channels: [channel], centre, path: formatHeightSpeaker(centre, glyphSize), label };
+    }
+    const centre = projectFromAbove(circle.centre, circle.wallRadius + GLYPH_GAP + glyphSize / 2, direction);
+    const labelDirection = outward.y > 0 ? { x: Math.sign(outward.x), y: 0.2 * outward.y } : outward;
+    const label = placeLabel(speaker, centre, labelDirection, metrics);
+    return { channels: [channel], centre, path: formatLoudspeaker(centre, outward, glyphSize), label };
+}
+
 /** `getUnitRadius` leaves whatever the module needs between the unit circle and the wall. */
 export function layOutPlanView(context: ModuleContext, getUnitRadius: (wallRadius: number) => number): PlanView {
-    const { width, height, detail, source } = context;
+    const { width, height, source } = context;
     const metrics = getGlyphMetrics(context);
-    const { glyphSize, fontSize, hasLabels } = metrics;
+    metrics.hasLabels &&= fitWallRadius(width, height, getMargins(metrics)) >= MIN_RADIUS_FOR_LABELS;
+    const margins = getMargins(metrics);
 
-    const sideMargin = glyphSize + GLYPH_GAP + (hasLabels ? 2 * fontSize : 0);
-    const topMargin = glyphSize + GLYPH_GAP + (hasLabels ? fontSize + 3 : 0);
-    const fitRadius = (availableHeight: number): number => Math.max(8, Math.min(width / 2 - sideMargin, (availableHeight - topMargin - 2) / 2));
-    const hasLegendRow = hasLabels && width / 2 - fitRadius(height) - sideMargin < LEGEND_COLUMN_WIDTH;
-    const drawingHeight = height - (hasLegendRow ? LEGEND_ROW_HEIGHT : 0);
-    const wallRadius = Math.floor(fitRadius(drawingHeight));
-    const unitRadius = getUnitRadius(wallRadius);
-    const centre = { x: Math.round(width / 2), y: Math.round((drawingHeight + topMargin - 2) / 2) };
-
-    const hasHeightLabels = detail === 'full' && unitRadius >= MIN_RADIUS_FOR_HEIGHT_LABELS;
-    const glyphs = getDirectionalSpeakers(source.speakers).map(({ speaker, channel, direction, isHeight }): Glyph => {
-        if (isHeight) {
-            const point = projectFromAbove(centre, unitRadius, direction);
-            const label = hasHeightLabels ? placeLabel(speaker, point, { x: 0, y: direction.y < -0.1 ? -1 : 1 }, metrics) : null;
-            return { channels: [channel], centre: point, path: formatHeightSpeaker(point, glyphSize), label };
-        }
-        const outward = { x: direction.x, y: -direction.y };
-        const point = projectFromAbove(centre, wallRadius + GLYPH_GAP + glyphSize / 2, direction);
-        const label = placeLabel(speaker, point, outward, metrics);
-        return { channels: [channel], centre: point, path: formatLoudspeaker(point, outward, glyphSize), label };
-    });
-
+    const legendDirection = chooseLegendDirection(context, 2 * (fitWallRadius(width, height, margins) + margins.side));
+    const drawingHeight = height - (legendDirection === 'row' ? LEGEND_ROW_HEIGHT : 0);
+    const wallRadius = fitWallRadius(width, drawingHeight, margins);
+    const centre = { x: Math.round(width / 2), y: Math.round((drawingHeight + margins.top - margins.bottom) / 2) };
+    const circle = { centre, wallRadius, unitRadius: getUnitRadius(wallRadius) };
     const bounds = {
-        x: centre.x - wallRadius - sideMargin,
-        y: centre.y - wallRadius - topMargin,
-        width: 2 * (wallRadius + sideMargin),
-        height: 2 * wallRadius + topMargin + 2,
+        x: centre.x - wallRadius - margins.side,
+        y: centre.y - wallRadius - margins.top,
+        width: 2 * (wallRadius + margins.side),
+        height: 2 * wallRadius + margins.top + margins.bottom,
     };
-    const legend: LegendPlacement = hasLegendRow ? { direction: 'row', top: centre.y + wallRadius + 2 } : { direction: 'column' };
+    const glyphs = getDirectionalSpeakers(source.speakers).map((speaker) => createGlyph(speaker, circle, metrics));
+
     return {
-        centre,
-        wallRadius,
-        unitRadius,
-        glyphs: [...glyphs, ...createLfeGlyphs(source.speakers, bounds, metrics)],
-        fontSize,
+        ...circle,
+        glyphs: removeCrowdedLabels([...glyphs, ...createLfeGlyphs(source.speakers, bounds, metrics)], context),
+        fontSize: metrics.fontSize,
         bounds,
-        legend: hasLabels ? legend : null,
+        legend: legendDirection && { direction: legendDirection, top: bounds.y + bounds.height },
     };
 }
