@@ -7,6 +7,7 @@ import { decodeAudioFrame } from './decodeAudioFrame';
 import { MessageReader } from './framing';
 import { ProtocolError } from './ProtocolError';
 import { senderMessageSchema, type SenderMessage } from './senderMessages';
+import { viewBytes } from './viewBytes';
 
 export interface StreamHandlers {
     onMessage(message: SenderMessage): void;
@@ -32,7 +33,7 @@ export class StreamParser {
             // Hermes copies on `slice`, even when the slice is the whole string.
             const text = base64Text.length > capacity ? base64Text.slice(offset, offset + capacity) : base64Text;
             kernels.writeText(text);
-            this.appendBytes(kernels.wireBytes.subarray(0, kernels.decodeBase64(text.length)));
+            this.appendBytes(viewBytes(kernels.wireBytes, 0, kernels.decodeBase64(text.length)));
         }
         this.dispatchMessages();
     }

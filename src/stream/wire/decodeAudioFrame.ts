@@ -5,6 +5,7 @@ import type { Session } from '../session';
 import { AUDIO_OFFSETS, MAX_POSITION, TRANSPORT_PLAYING } from './constants';
 import { ProtocolError } from './ProtocolError';
 import { countChannels } from './sessionMessage';
+import { viewBytes } from './viewBytes';
 
 /** Exact within the safe integer range, and allocates no BigInt. */
 function readInt64(view: DataView, byteOffset: number): number {
@@ -35,7 +36,7 @@ export function decodeAudioFrame(kernels: Kernels, payload: Uint8Array, session:
         throw new ProtocolError(`An audio frame has ${channelCount} channels, but the session has ${countChannels(session.sources)}.`);
     }
 
-    const packed = payload.subarray(AUDIO_OFFSETS.channels);
+    const packed = viewBytes(payload, AUDIO_OFFSETS.channels, payload.length);
     kernels.wireBytes.set(packed);
     const expectedLength = kernels.unpackFrame(channelCount, sampleCount);
     if (packed.length !== expectedLength) {

@@ -1,5 +1,6 @@
 import { HEADER_BYTES, MAGIC, type PayloadLimits } from './constants';
 import { ProtocolError } from './ProtocolError';
+import { viewBytes } from './viewBytes';
 
 export interface Message {
     kind: number;
@@ -58,12 +59,12 @@ export class MessageReader {
         }
 
         this.start = payloadStart + payloadLength;
-        return { kind, payload: this.buffer.subarray(payloadStart, this.start) };
+        return { kind, payload: viewBytes(this.buffer, payloadStart, this.start) };
     }
 
     /** Moves the unread bytes to the front of a buffer with room for `byteCount` more. */
     private reserveSpace(byteCount: number): void {
-        const unread = this.buffer.subarray(this.start, this.end);
+        const unread = viewBytes(this.buffer, this.start, this.end);
         if (unread.length + byteCount > this.buffer.length) {
             this.buffer = new Uint8Array(2 * (unread.length + byteCount));
             this.view = new DataView(this.buffer.buffer);

@@ -5,12 +5,21 @@ import { textWords, wireWords } from './buffers';
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/=';
 const PADDING_CODE: i32 = 61;
 
-/** Maps two characters, read as a little-endian 16-bit value, to the 12 bits that they encode. */
+/** ASCII leaves bit 7 of a table index free, so it selects the entries for the last pair of a quad. */
+const LAST_PAIR_OFFSET: i32 = 128;
+
+/**
+ * Maps two characters, read as a little-endian 16-bit value, to their 12 bits in little-endian byte order. The first pair of
+ * a quad holds a byte and the high half of the next; the last pair holds the low half of that byte and one more.
+ */
 function createPairTable(): Uint16Array {
-    const table = new Uint16Array(65536);
+    const table = new Uint16Array(32768);
     for (let first: i32 = 0; first < ALPHABET.length; first++) {
         for (let second: i32 = 0; second < ALPHABET.length; second++) {
-            table[ALPHABET.charCodeAt(first) | (ALPHABET.charCodeAt(second) << 8)] = ((first & 63) << 6) | (second & 63);
+            const index: i32 = ALPHABET.charCodeAt(first) | (ALPHABET.charCodeAt(second) << 8);
+            const bits: i32 = ((first & 63) << 6) | (second & 63);
+            table[index] = (bits >> 4) | ((bits & 0xf) << 12);
+            table[index + LAST_PAIR_OFFSET] = (bits >> 8) | ((bits & 0xff) << 8);
         }
     }
     return table;
@@ -18,15 +27,11 @@ function createPairTable(): Uint16Array {
 
 const pairTable: Uint16Array = createPairTable();
 
-/** Returns the 24 bits that the four characters in `word` encode, with the first byte highest. */
+/** Returns the three bytes that the four characters in `word` encode, with the first byte lowest. */
 function decodeQuad(word: i32): i32 {
-    const high: i32 = pairTable[word & 0xffff];
-    const low: i32 = pairTable[word >>> 16];
-    return (high << 12) | low;
-}
-
-function swapBytes(word: i32): i32 {
-    return (word << 24) | ((word & 0xff00) << 8) | ((word >>> 8) & 0xff00) | (word >>> 24);
+    const firstPair: i32 = pairTable[word & 0xffff];
+    const lastPair: i32 = pairTable[(word >>> 16) + LAST_PAIR_OFFSET];
+    return firstPair | (lastPair << 8);
 }
 
 /** Decodes `textLength` characters of valid base64 from `textInput` to the start of `wireBytes`. Returns the byte count. */
@@ -41,9 +46,9 @@ export function decodeBase64(textLength: i32): i32 {
         const second: i32 = decodeQuad(input[block * 4 + 1]);
         const third: i32 = decodeQuad(input[block * 4 + 2]);
         const fourth: i32 = decodeQuad(input[block * 4 + 3]);
-        output[block * 3] = swapBytes((first << 8) | (second >> 16));
-        output[block * 3 + 1] = swapBytes((second << 16) | (third >> 8));
-        output[block * 3 + 2] = swapBytes((third << 24) | fourth);
+        output[block * 3] = first | (second << 24);
+        output[block * 3 + 1] = (second >> 8) | (third << 16);
+        output[block * 3 + 2] = (third >> 16) | (fourth << 8);
     }
 
     let digitCount: i32 = textLength;
