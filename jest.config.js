@@ -26,7 +26,11 @@ module.exports = {
             ...baseProject,
             displayName: 'native',
             globals: { kernelBuild: 'compiled' },
-            testMatch: ['<rootDir>/src/(dsp|metering|stream)/**/*.test.ts', '<rootDir>/test/native/**/*.test.ts'],
+            testMatch: [
+                '<rootDir>/src/(dsp|metering|stream)/**/*.test.ts',
+                '<rootDir>/src/screens/Board/modules/**/*.test.ts',
+                '<rootDir>/test/native/**/*.test.ts',
+            ],
         },
         {
             ...baseProject,
