@@ -1,7 +1,7 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigationState } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import BoardIcon from '@/assets/icons/board.svg';
 import LayoutsIcon from '@/assets/icons/layouts.svg';
@@ -19,6 +19,9 @@ import Layouts from './Layouts';
 import Sources from './Sources';
 import Standards from './Standards';
 import type { TabParams } from './types';
+
+/** Inter's line is taller than the system font's, so a label below its icon needs more than the default height. */
+const TAB_BAR_HEIGHT = 54;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -51,9 +54,11 @@ function renderWindow({ state, children }: { state: NavigationState; children: R
 
 export default function Tabs(): ReactElement {
     const { colours } = useTheme();
+    const insets = useSafeAreaInsets();
     const screenOptions: BottomTabNavigationOptions = {
         headerShown: false,
         tabBarInactiveTintColor: colours.textSecondary,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarLabelStyle: { fontFamily: FONTS.medium, fontWeight: 'normal' },
     };
 
