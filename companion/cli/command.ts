@@ -22,6 +22,15 @@ export function resolveUserPath(path: string): string {
     return resolve(process.env.INIT_CWD ?? '', path.replace(/^~(?=[/\\])/, homedir));
 }
 
+/** Without `--`, npm keeps a script's options and passes them on only as environment variables, so they would be ignored. */
+export function rejectOptionsTakenByNpm(options: object): void {
+    // `json` is also a setting of npm itself, which a user may have switched on.
+    const takenName = Object.keys(options).find((name) => name !== 'json' && process.env[`npm_config_${name.replaceAll('-', '_')}`]);
+    if (takenName) {
+        throw new UsageError(`npm took --${takenName} for itself. Put -- before the arguments: npm run ${process.env.npm_lifecycle_event} -- …`);
+    }
+}
+
 /** Parses the value of the option `name`. */
 export function parseIntegerOption(name: string, text: string, minimum: number, maximum: number): number {
     const value = /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
@@ -31,11 +40,18 @@ export function parseIntegerOption(name: string, text: string, minimum: number, 
     return value;
 }
 
-/** Runs a command's entry point. A usage, argument or system error is printed as one line; any other keeps its stack. */
+/** A usage, argument or system error is described in one line. Any other is a defect, and keeps its stack. */
+function describeError(error: NodeJS.ErrnoException): string | Error {
+    if (error.code?.startsWith('ERR_PARSE_ARGS')) {
+        // Node's further sentences advise on `--`, which misleads under npm.
+        return sanitizeText(`${error.message.split(/\.\s/)[0]}. See --help.`);
+    }
+    return error instanceof UsageError || error.syscall ? sanitizeText(error.message) : error;
+}
+
 export function runCommand(main: () => Promise<void>): void {
-    main().catch((error: NodeJS.ErrnoException) => {
-        const isExpected = error instanceof UsageError || error.syscall !== undefined || error.code?.startsWith('ERR_PARSE_ARGS');
-        console.error(isExpected ? sanitizeText(error.message.replaceAll('\n', ' ')) : error);
+    main().catch((error) => {
+        console.error(describeError(error));
         process.exit(1);
     });
 }

@@ -6,7 +6,7 @@ import { formatLevel, formatSignedLevel } from '@/utility/formatNumber';
 import { AudioInput } from './audio/AudioInput';
 import { joinChannelArguments, parseChannelList } from './audio/channelList';
 import { RAW_FORMAT_HELP, RAW_FORMAT_OPTIONS, parseRawFormat } from './audio/rawFormat';
-import { UsageError, printNotice, runCommand, sanitizeText } from './command';
+import { UsageError, printNotice, rejectOptionsTakenByNpm, runCommand, sanitizeText } from './command';
 import { measureInput } from './measureInput';
 
 const HELP = `Usage: npm run -s measure -- FILE.wav [options]
@@ -41,6 +41,7 @@ function formatFigures(figures: ProgrammeFigures): string {
 }
 
 runCommand(async () => {
+    rejectOptionsTakenByNpm(OPTIONS);
     const args = joinChannelArguments(process.argv.slice(2));
     const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
     if (values.help) {

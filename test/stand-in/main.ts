@@ -108,6 +108,10 @@ runCommand(async () => {
         console.log(HELP);
         return;
     }
+    // The parent may have gone while this module was loading.
+    if (process.connected === false) {
+        return;
+    }
     process.on('disconnect', () => process.exit());
 
     const standIn = await startStandIn({

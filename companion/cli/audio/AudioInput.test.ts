@@ -62,6 +62,11 @@ test('reads raw PCM', async () => {
     await expectStereoSamples(await openBytes(SAMPLES, { encoding: 's24le', channelCount: 2, sampleRate: 48000 }));
 });
 
+test('refuses to read a WAV file as raw PCM', async () => {
+    const input = await openBytes(encodeWav(STEREO), { encoding: 's24le', channelCount: 2, sampleRate: 48000 });
+    await expect(input.readSamples(0, 1, new Float32Array(2 * PCM_STRIDE))).rejects.toThrow('It is WAV, not raw PCM.');
+});
+
 test.each([
     ['RF64', (length) => encodeRiff([encodeDs64Chunk(length), FORMAT, encodeChunk('data', Buffer.alloc(0), UNKNOWN_LENGTH)], 'RF64')],
     ['RIFF with a wrapped length', (length) => encodeRiff([FORMAT, encodeChunk('data', Buffer.alloc(0), length % 2 ** 32)])],

@@ -18,15 +18,14 @@ function describeTruncation(header: AudioHeader, availableLength: number): strin
     return `It is truncated: its header promises ${formatLength(header.dataLength)} of audio, but it holds ${formatLength(availableLength)}.`;
 }
 
-/** Reads and checks the header of a WAV input. Any other input is raw PCM in `rawFormat`, if that is given. */
+/** Reads and checks a WAV header. With `rawFormat` nothing is read, so a pipe may stay empty until its host starts to play. */
 export async function readAudioHeader(source: ByteSource, rawFormat?: SampleFormat): Promise<AudioHeader> {
-    const rawHeader = rawFormat && { ...rawFormat, channelMask: 0, dataOffset: 0, dataLength: Infinity };
-    const header = await isWav(source) ? await readWavHeader(source) : rawHeader;
-    if (!header) {
+    if (!rawFormat && !await isWav(source)) {
         const isEmpty = (await source.read(0, 1)).length === 0;
         const advice = 'Convert it to WAV or, if it is raw PCM, give --encoding, --rate and --channels.';
         throw new UsageError(isEmpty ? 'It is empty.' : `It is not a WAV file. ${advice}`);
     }
+    const header = rawFormat ? { ...rawFormat, channelMask: 0, dataOffset: 0, dataLength: Infinity } : await readWavHeader(source);
     if (header.sampleRate < MIN_SAMPLE_RATE || header.sampleRate > MAX_SAMPLE_RATE) {
         throw new UsageError(`Its sample rate, ${header.sampleRate} Hz, is not supported. Use ${MIN_SAMPLE_RATE} to ${MAX_SAMPLE_RATE} Hz.`);
     }
@@ -79,7 +78,11 @@ export class AudioInput {
             return 0;
         }
 
-        const bytes = await this.source.read(header.dataOffset + startIndex * blockAlign, expectedCount * blockAlign);
+        const byteOffset = header.dataOffset + startIndex * blockAlign;
+        if (byteOffset === 0 && await isWav(this.source)) {
+            throw new UsageError(`${this.name}: It is WAV, not raw PCM. Leave out --encoding and --rate.`);
+        }
+        const bytes = await this.source.read(byteOffset, expectedCount * blockAlign);
         const count = deinterleaveSamples(bytes, header, output);
         if (count < expectedCount) {
             if (header.dataLength !== Infinity) {

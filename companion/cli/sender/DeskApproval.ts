@@ -33,6 +33,7 @@ export class DeskApproval implements ApprovalPolicy {
             this.terminal.printLine(`${tablet} is waiting, but there is no keyboard to ask. Run this once in a terminal to allow it.`);
         } else if (/^y(es)?$/i.test(answer.normalize('NFKC').trim())) {
             this.storage.allowTablet(receiver);
+            this.askedIds.delete(receiver.id);
             this.terminal.printLine(`${tablet} is allowed.`);
         } else {
             this.terminal.printLine(`${tablet} is not allowed. You will be asked again on the next run.`);

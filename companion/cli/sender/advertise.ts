@@ -1,3 +1,4 @@
+import { networkInterfaces } from 'node:os';
 import { getResponder } from '@homebridge/ciao';
 import type { SenderStatus } from '@/stream/wire/senderMessages';
 import { printNotice } from '../command';
@@ -18,7 +19,8 @@ function createServiceName(senderName: string): string {
 
 /** Advertises `server` over DNS-SD until the returned function is called. */
 export function advertiseSender(server: SenderServer, port: number): () => Promise<void> {
-    const responder = getResponder();
+    // Left to itself, the responder overlooks interfaces that are linked to another, such as VLANs.
+    const responder = getResponder({ interface: Object.keys(networkInterfaces()) });
     const service = responder.createService({
         name: createServiceName(server.status.senderName),
         // The computer's own host name belongs to the system's responder.

@@ -32,3 +32,9 @@ test.each([
 ])('mix.wav %s is refused', (args, expectedMessage) => {
     expect(() => parseSendArguments(['mix.wav', ...args.split(' ')])).toThrow(expectedMessage);
 });
+
+test('an option that npm kept for itself is refused, not ignored', () => {
+    const replacedEnvironment = jest.replaceProperty(process, 'env', { npm_config_channels: 'L,C,R', npm_lifecycle_event: 'send' });
+    expect(() => parseSendArguments(['mix.wav'])).toThrow(/npm took --channels.*npm run send --/);
+    replacedEnvironment.restore();
+});

@@ -9,7 +9,7 @@ import { STANDARD_INPUT_PATH } from '../audio/AudioInput';
 import { joinChannelArguments, parseChannelList } from '../audio/channelList';
 import type { SampleFormat } from '../audio/encodings';
 import { RAW_FORMAT_HELP, RAW_FORMAT_OPTIONS, parseRawFormat } from '../audio/rawFormat';
-import { UsageError, parseIntegerOption } from '../command';
+import { UsageError, parseIntegerOption, rejectOptionsTakenByNpm } from '../command';
 import { FRAME_RATE_NAMES, parseFrameRateName } from '../frameRates';
 
 export const HELP = `Usage: npm run send -- MASTER.wav [--stem LABEL=FILE.wav]... [options]
@@ -116,6 +116,7 @@ function parseTracks(masterPath: string, stemArguments: string[] = [], channelAr
 }
 
 export function parseSendArguments(args: string[]): SendOptions | 'help' | 'forget-tablets' {
+    rejectOptionsTakenByNpm(OPTIONS);
     const { values, positionals } = parseArgs({ args: joinChannelArguments(args), options: OPTIONS, allowPositionals: true });
     if (values.help || values['forget-tablets']) {
         return values.help ? 'help' : 'forget-tablets';
