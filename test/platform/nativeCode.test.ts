@@ -9,8 +9,8 @@ const generatedDirectory = path.join(workDirectory, 'build/generated/ios/ReactCo
 const EMPTY_HEADERS = [
     'AVFAudio/AVFAudio.h', 'Foundation/Foundation.h', 'UIKit/UIKit.h', 'dns_sd.h',
     'RCTRequired/RCTRequired.h', 'RCTTypeSafety/RCTConvertHelpers.h', 'RCTTypeSafety/RCTTypedModuleConstants.h',
-    'React/RCTArrayBuffer.h', 'React/RCTBridgeModule.h', 'React/RCTCxxConvert.h', 'React/RCTInvalidating.h',
-    'React/RCTManagedPointer.h', 'ReactCommon/RCTTurboModule.h',
+    'React/RCTArrayBuffer.h', 'React/RCTBridgeModule.h', 'React/RCTCxxConvert.h', 'React/RCTInitializing.h',
+    'React/RCTInvalidating.h', 'React/RCTManagedPointer.h', 'ReactCommon/RCTTurboModule.h',
     'react/bridging/Dynamic.h',
 ];
 

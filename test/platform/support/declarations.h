@@ -169,6 +169,9 @@ struct ObjCTurboModule : TurboModule {
 @end
 @protocol RCTTurboModule <RCTModuleProvider>
 @end
+@protocol RCTInitializing <NSObject>
+- (void)initialize;
+@end
 @protocol RCTInvalidating <NSObject>
 - (void)invalidate;
 @end
