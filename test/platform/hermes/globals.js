@@ -89,3 +89,10 @@ for (const prototype of [Array.prototype, String.prototype, Object.getPrototypeO
         },
     });
 }
+
+addMethods(Promise, {
+    allSettled: (promises) => Promise.all(promises.map((promise) => Promise.resolve(promise).then(
+        (value) => ({ status: 'fulfilled', value }),
+        (reason) => ({ status: 'rejected', reason }),
+    ))),
+});

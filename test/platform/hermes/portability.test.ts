@@ -1,0 +1,38 @@
+// session.test.ts runs the main paths on Hermes. This reads every shipped file, for the paths that it does not take.
+import path from 'node:path';
+import { parseSync, traverse } from '@babel/core';
+import { transformSync } from 'esbuild';
+import { listFiles, readText } from '../support/files';
+import { runOnHermes } from './runOnHermes';
+
+/** Standard methods that tsconfig.json's `lib` admits and that React Native's Hermes lacks. */
+const MISSING_METHODS = ['toSorted'];
+
+const sources = [...listFiles('src', /\.tsx?$/), ...listFiles('native', /\.ts$/)]
+    .filter((file) => !/\.(test|d)\.tsx?$/.test(file))
+    .map((file) => ({ file, code: transformSync(readText(file), { loader: path.extname(file).slice(1), jsx: 'automatic' }).code }));
+
+function listFreeVariables(code) {
+    let names;
+    traverse(parseSync(code, { configFile: false }), {
+        Program(program) {
+            names = Object.keys(program.scope.globals);
+            program.stop();
+        },
+    });
+    return names;
+}
+
+test('shipped code uses only globals that a tablet has', async () => {
+    const available = JSON.parse(await runOnHermes(path.join(__dirname, 'listGlobals.hermes.ts')));
+
+    const unavailable = sources.flatMap(({ file, code }) => (
+        listFreeVariables(code).filter((name) => !available.includes(name)).map((name) => `${name} in ${file}`)
+    ));
+
+    expect(unavailable).toEqual([]);
+});
+
+test.each(MISSING_METHODS)('shipped code does not call %s', (method) => {
+    expect(sources.filter(({ code }) => code.includes(`.${method}(`)).map(({ file }) => file)).toEqual([]);
+});
