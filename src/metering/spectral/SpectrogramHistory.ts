@@ -2,15 +2,17 @@ import type { Kernels } from '@/dsp/kernelInterface';
 import { SPECTROGRAM_ROW_COUNT, SPECTRUM_FLOOR_DB } from '@/dsp/kernels/spectral/constants';
 import { readPathText } from './readPathText';
 
-export interface ContourScale {
+export interface ContourOptions {
     /** For each row, the level of step 0 in dBFS. */
     floorsDb: Float32Array;
     stepDb: number;
     topStep: number;
+    /** In square path units: how much an edge may cut off to save corners. */
+    areaTolerance: number;
 }
 
-/** 12.8 s: what is on screen, the rest of its oldest tile, and the second by which a nudge can hold a reading. */
-const COLUMN_CAPACITY = 320;
+/** 14 s: the tiles of a module, and the second by which a nudge can hold a reading. */
+const COLUMN_CAPACITY = 350;
 
 /** The latest columns of a spectrogram. Column 0 is the first reading; earlier columns are silent. */
 export class SpectrogramHistory {
@@ -40,7 +42,7 @@ export class SpectrogramHistory {
     }
 
     /** Returns path data for steps 1 to `topStep`: the outline of everything at or above each. See `traceContours` for the units. */
-    traceColumns(firstColumn: number, lastColumn: number, { floorsDb, stepDb, topStep }: ContourScale): string[] {
+    traceColumns(firstColumn: number, lastColumn: number, { floorsDb, stepDb, topStep, areaTolerance }: ContourOptions): string[] {
         const { kernels, levelsDb } = this;
         const columnCount = lastColumn - firstColumn + 1;
         const start = getColumnOffset(firstColumn);
@@ -54,7 +56,7 @@ export class SpectrogramHistory {
 
         const paths: string[] = [];
         for (let step = 1; step <= topStep; step++) {
-            paths.push(readPathText(kernels, kernels.traceContours(step)));
+            paths.push(readPathText(kernels, kernels.traceContours(step, areaTolerance)));
         }
         return paths;
     }

@@ -98,8 +98,9 @@ function traceContour(seed: i32, step: i32): void {
  * Writes the outline of everything at or above `step` (1 to `topStep`) to `pathTextOutput`, and returns its length.
  * The origin is the lowest row of the first column, and higher rows have negative y. Each step can be traced once per load.
  */
-export function traceContours(step: i32): i32 {
+export function traceContours(step: i32, areaTolerance: f64): i32 {
     writer.length = 0;
+    writer.areaTolerance = areaTolerance;
     for (let index: i32 = 0; index < seedCount; index++) {
         const seed: i32 = seeds[index];
         if ((untracedSteps[seed] & (1 << step)) !== 0) {

@@ -6,7 +6,7 @@ import HeadphonesIcon from '@/assets/icons/headphones.svg';
 import ListeningIcon from '@/assets/icons/listening.svg';
 import Icon from '@/components/Icon';
 import { Row } from '@/components/Layout';
-import { CORNER_RADIUS, TOUCH_TARGET } from '@/components/theme';
+import { applyOpacity, CORNER_RADIUS, TOUCH_TARGET } from '@/components/theme';
 import Touchable from '@/components/Touchable';
 import { Label } from '@/components/Typography';
 import { t } from '@/localisation';
@@ -31,7 +31,7 @@ const Segment = styled(Touchable)<{ $isOn: boolean }>`
     gap: 8px;
     min-height: ${TOUCH_TARGET}px;
     padding: 0px 12px;
-    background-color: ${({ theme, $isOn }) => ($isOn ? theme.colours.accent : theme.colours.control)};
+    background-color: ${({ theme, $isOn }) => ($isOn ? applyOpacity(theme.colours.accent, 0.14) : theme.colours.control)};
 `;
 
 const SegmentTitle = styled(Label)`
@@ -47,7 +47,7 @@ export default function ListenControl(): ReactElement {
     const hasTitle = useWindowDimensions().width >= MIN_WIDTH_FOR_TITLE;
     const [isSheetOpen, setSheetOpen] = useState(false);
 
-    const colour = listenOn ? 'onAccent' : 'text';
+    const colour = listenOn ? 'accent' : 'text';
     const title = listenOn && soloSource ? getSourceName(soloSource) : t('listen');
 
     return (

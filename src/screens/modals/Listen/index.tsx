@@ -28,7 +28,7 @@ export default function Listen({ onClose }: { onClose(): void }): ReactElement {
     ];
 
     return (
-        <Sheet title={t('listen')} maxWidth={520} onClose={onClose}>
+        <Sheet title={t('listen')} onClose={onClose}>
             {sources.length === 0 && <Notice colour="accent" title={t('listen-no-audio')} description={t('listen-no-audio-advice')} />}
             <Toggle
                 label={t('listen-switch')}

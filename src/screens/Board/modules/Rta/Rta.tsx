@@ -4,6 +4,8 @@ import styled, { useTheme } from 'styled-components/native';
 import { Row } from '@/components/Layout';
 import LiveText from '@/components/LiveText';
 import { t } from '@/localisation';
+import { clamp } from '@/utility/clamp';
+import { formatSignedNumber } from '@/utility/formatNumber';
 import { getPaletteIndex, PALETTE_NAMES, type PaletteName } from '@/utility/palette';
 import Layer from '../shared/Layer';
 import LivePath from '../shared/LivePath';
@@ -23,7 +25,7 @@ interface BarsProps {
 
 /** An amber highlight would not stand out from bars of these colours. */
 const COLOURS_NEAR_AMBER: readonly PaletteName[] = ['orange', 'amber', 'yellow', 'lime', 'sand'];
-const READOUT_WIDTH = 132;
+const READOUT_WIDTH_EM = 11;
 const MIN_WIDTH_FOR_READOUT = 280;
 
 const Captions = styled(Row)<{ $left: number }>`
@@ -45,8 +47,8 @@ function Bars({ marks, name, colour, height }: BarsProps): ReactElement {
         <>
             <Defs>
                 <LinearGradient id={gradientId} gradientUnits="userSpaceOnUse" x1={0} y1={0} x2={0} y2={height}>
-                    <Stop offset={0.35} stopColor={colour} />
-                    <Stop offset={1} stopColor={colour} stopOpacity={0.3} />
+                    <Stop offset={0.45} stopColor={colour} />
+                    <Stop offset={1} stopColor={colour} stopOpacity={0.35} />
                 </LinearGradient>
             </Defs>
             <LivePath marks={marks} name={name} fill={`url(#${gradientId})`} />
@@ -62,9 +64,16 @@ export default function Rta({ context }: ModuleViewProps): ReactElement {
     const { colourIdx, rtaFraction, rtaRefDb, scaleMinDb, scaleMaxDb, weighting } = context.settings;
 
     const isNearAmber = COLOURS_NEAR_AMBER.includes(PALETTE_NAMES[colourIdx]);
-    const highlightColour = isNearAmber ? colours.text : palette[getPaletteIndex('amber')];
-    const referenceColour = isNearAmber ? colours.text : colours.warning;
+    const highlightColour = palette[getPaletteIndex(isNearAmber ? 'violet' : 'amber')];
+    // The light theme's amber is too pale to carry the tag's text.
+    const referenceColour = isNearAmber ? highlightColour : colours.warning;
     const referenceY = rtaRefDb >= scaleMinDb && rtaRefDb <= scaleMaxDb ? geometry.getY(rtaRefDb) : null;
+    const caption = t(referenceY === null ? 'rta-caption-with-reference' : 'rta-caption', {
+        unit: t(`spectrum-unit-${weighting}`),
+        fraction: rtaFraction,
+        reference: formatSignedNumber(rtaRefDb),
+    });
+    const readoutFontSize = Math.round(clamp(Math.min(plot.height / 20, plot.width / 36), 12, 20));
 
     return (
         <>
@@ -79,13 +88,13 @@ export default function Rta({ context }: ModuleViewProps): ReactElement {
             </Layer>
             {context.detail !== 'minimal' && (
                 <Captions $left={plot.x}>
-                    <Caption>{t('rta-caption', { unit: t(`spectrum-unit-${weighting}`), fraction: rtaFraction })}</Caption>
+                    <Caption>{caption}</Caption>
                     {plot.width >= MIN_WIDTH_FOR_READOUT && (
                         <LiveText
                             text={marks.get('loudest-band')}
                             label={t('rta-loudest-band')}
-                            fontSize={12}
-                            width={READOUT_WIDTH}
+                            fontSize={readoutFontSize}
+                            width={READOUT_WIDTH_EM * readoutFontSize}
                             align="right"
                         />
                     )}

@@ -25,13 +25,14 @@ const LEGEND_GAP = 8;
 const LEGEND_BAR_WIDTH = 6;
 const NOW_LINE_WIDTH = 2;
 
+/** Oldest first, so that halving the labels keeps the one that gives the scale. */
 function getTimeTicks({ plot, columnWidth }: SpectrogramGeometry): AxisTick[] {
     const pointsPerSecond = COLUMNS_PER_SECOND * columnWidth;
     const stepS = TIME_STEPS_S.find((step) => step * pointsPerSecond >= MIN_TIME_SPACING) ?? LONGEST_TIME_STEP_S;
     const ticks: AxisTick[] = [];
     for (let ageS = 0; ageS * pointsPerSecond <= plot.width - HALF_TIME_LABEL_WIDTH; ageS += stepS) {
         const label = t('spectrogram-seconds', { seconds: formatSignedNumber(-ageS) });
-        ticks.push({ position: plot.x + plot.width - ageS * pointsPerSecond, label });
+        ticks.unshift({ position: plot.x + plot.width - ageS * pointsPerSecond, label });
     }
     return ticks;
 }
@@ -40,6 +41,7 @@ function Legend({ context: { width, height, detail, settings }, geometry: { plot
     const { heatMap } = useTheme();
     const { scaleMinDb, scaleMaxDb, weighting } = settings;
     const x = plot.x + plot.width + LEGEND_GAP;
+    const levelsDb = getRoundLevels(scaleMinDb, scaleMaxDb, plot.height, Math.max(MIN_LEVEL_SPACING, plot.height / STEP_COUNT));
     const getLabelY = (levelDb: number): number => {
         return clamp(plot.height * (scaleMaxDb - levelDb) / (scaleMaxDb - scaleMinDb), HALF_LABEL_HEIGHT, plot.height - HALF_LABEL_HEIGHT);
     };
@@ -49,7 +51,7 @@ function Legend({ context: { width, height, detail, settings }, geometry: { plot
             {heatMap.map((colour, step) => (
                 <Rect key={step} x={x} y={0} width={LEGEND_BAR_WIDTH} height={plot.height * (1 - step / STEP_COUNT)} fill={colour} />
             ))}
-            {selectLabelledTicks(getRoundLevels(scaleMinDb, scaleMaxDb, plot.height, MIN_LEVEL_SPACING), detail).map((levelDb) => (
+            {selectLabelledTicks(levelsDb, detail).map((levelDb) => (
                 <ScaleLabel key={levelDb} x={width} y={getLabelY(levelDb)} anchor="end">{formatSignedNumber(levelDb)}</ScaleLabel>
             ))}
             <ScaleLabel x={width} y={height - HALF_LABEL_HEIGHT} anchor="end">{t(`spectrum-unit-${weighting}`)}</ScaleLabel>

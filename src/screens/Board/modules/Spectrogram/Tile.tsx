@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { CONTOUR_CELL_SIZE, SPECTROGRAM_ROW_COUNT } from '@/dsp/kernels/spectral/constants';
+import { CONTOUR_CELL_SIZE } from '@/dsp/kernels/spectral/constants';
 import LivePath from '../shared/LivePath';
 import type { Marks } from '../shared/useMarks';
-import { type SpectrogramGeometry, TILE_COLUMNS, TILE_OVERLAP_COLUMNS } from './geometry';
+import { PATH_HEIGHT, type SpectrogramGeometry, TILE_COLUMNS, TILE_OVERLAP_COLUMNS } from './geometry';
 import type { TileMarkNames } from './painter';
 
 interface TileProps {
@@ -19,7 +19,6 @@ interface TileProps {
 
 /** Where a point is not a whole number of pixels, tiles that only touched could be a pixel apart. */
 const OVERLAP_POINTS = 2;
-const PATH_HEIGHT = (SPECTROGRAM_ROW_COUNT - 1) * CONTOUR_CELL_SIZE;
 
 const styles = StyleSheet.create({
     tile: { position: 'absolute' },

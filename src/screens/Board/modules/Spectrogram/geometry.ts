@@ -1,4 +1,4 @@
-import { SPECTRUM_INTERVAL_MS } from '@/dsp/kernels/spectral/constants';
+import { CONTOUR_CELL_SIZE, SPECTROGRAM_ROW_COUNT, SPECTRUM_INTERVAL_MS } from '@/dsp/kernels/spectral/constants';
 import { SPECTROGRAM_MAX_HZ, SPECTROGRAM_MIN_HZ } from '@/dsp/spectral/spectrogramRows';
 import { type AxisTick, formatFrequencyTick, type Plot } from '../shared/plot';
 import type { ModuleContext } from '../types';
@@ -16,10 +16,14 @@ export const TILE_COLUMNS = 16;
 export const TILE_OVERLAP_COLUMNS = 2;
 /** About ten seconds. */
 const VISIBLE_TILE_COUNT = 16;
-/** One more, because the newest and the oldest tile are each partly in view. */
-export const TILE_SLOT_COUNT = VISIBLE_TILE_COUNT + 1;
+/** The tiles at both ends are partly in view, and another may be waiting to scroll in. */
+export const TILE_SLOT_COUNT = VISIBLE_TILE_COUNT + 2;
 
 export const COLUMNS_PER_SECOND = 1000 / SPECTRUM_INTERVAL_MS;
+/** New columns are drawn in pairs, which halves the redrawing of the newest tile. The scroll is animated in between. */
+export const COLUMNS_PER_DRAW = 2;
+/** The picture's height in path units. */
+export const PATH_HEIGHT = (SPECTROGRAM_ROW_COUNT - 1) * CONTOUR_CELL_SIZE;
 
 const FREQUENCY_AXIS_WIDTH = 28;
 const LEGEND_WIDTH = 44;

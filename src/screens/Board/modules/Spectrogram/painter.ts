@@ -1,9 +1,12 @@
+import { CONTOUR_CELL_SIZE } from '@/dsp/kernels/spectral/constants';
 import { getWeightingDb } from '@/dsp/level/weightingCurves';
 import { ROW_FREQUENCIES_HZ } from '@/dsp/spectral/spectrogramRows';
-import type { ContourScale } from '@/metering/spectral/SpectrogramHistory';
+import type { ContourOptions } from '@/metering/spectral/SpectrogramHistory';
 import { SPECTRUM } from '@/metering/spectral/spectrum';
-import type { StartPainter } from '../types';
-import { STEP_COUNT, TILE_COLUMNS, TILE_OVERLAP_COLUMNS, TILE_SLOT_COUNT } from './geometry';
+import type { ModuleContext, StartPainter } from '../types';
+import {
+    COLUMNS_PER_DRAW, getSpectrogramGeometry, PATH_HEIGHT, STEP_COUNT, TILE_COLUMNS, TILE_OVERLAP_COLUMNS, TILE_SLOT_COUNT,
+} from './geometry';
 
 export interface TileMarkNames {
     /** The column at which the tile starts. Its paths start TILE_OVERLAP_COLUMNS earlier. */
@@ -18,26 +21,43 @@ export const TILE_SLOTS: readonly TileMarkNames[] = Array.from({ length: TILE_SL
     steps: Array.from({ length: STEP_COUNT - 1 }, (_step, index) => `tile-${slot}-step-${index + 1}`),
 }));
 
-/** Marks: `newest-column`, and those of TILE_SLOTS. Only the tiles that hold new columns are traced; the rest never change. */
-export const startPainter: StartPainter = ({ source, settings, subscribe }, setMark) => {
-    const scale: ContourScale = {
-        floorsDb: Float32Array.from(ROW_FREQUENCIES_HZ, (rowHz) => settings.scaleMinDb - getWeightingDb(settings.weighting, rowHz)),
-        stepDb: (settings.scaleMaxDb - settings.scaleMinDb) / STEP_COUNT,
-        topStep: STEP_COUNT - 1,
-    };
-    let firstUnfinishedTile = 0;
+/** In square points. Neighbouring colours are so close that an error of this size between them cannot be seen. */
+const AREA_TOLERANCE = 0.8;
 
-    return subscribe(source.id, SPECTRUM, ({ index: newestColumn, history }) => {
+function getContourOptions(context: ModuleContext): ContourOptions {
+    const { scaleMinDb, scaleMaxDb, weighting } = context.settings;
+    const { plot, columnWidth } = getSpectrogramGeometry(context);
+    const areaTolerance = AREA_TOLERANCE * (CONTOUR_CELL_SIZE / columnWidth) * (PATH_HEIGHT / plot.height);
+    return {
+        floorsDb: Float32Array.from(ROW_FREQUENCIES_HZ, (rowHz) => scaleMinDb - getWeightingDb(weighting, rowHz)),
+        stepDb: (scaleMaxDb - scaleMinDb) / STEP_COUNT,
+        topStep: STEP_COUNT - 1,
+        // Beyond one cell, a small module would lose short notes.
+        areaTolerance: Math.min(areaTolerance, CONTOUR_CELL_SIZE ** 2),
+    };
+}
+
+/** Marks: `newest-column`, and those of TILE_SLOTS. Only the tiles that hold new columns are traced; the rest never change. */
+export const startPainter: StartPainter = (context, setMark) => {
+    const options = getContourOptions(context);
+    let drawnColumn = -1;
+
+    return context.subscribe(context.source.id, SPECTRUM, ({ index, history }) => {
+        const newestColumn = index - index % COLUMNS_PER_DRAW;
+        if (newestColumn === drawnColumn) {
+            return;
+        }
         const newestTile = Math.floor(newestColumn / TILE_COLUMNS);
-        for (let tile = Math.max(0, firstUnfinishedTile, newestTile - TILE_SLOT_COUNT + 1); tile <= newestTile; tile++) {
+        const firstChangedTile = Math.floor((drawnColumn - history.provisionalColumnCount - TILE_OVERLAP_COLUMNS) / TILE_COLUMNS);
+        for (let tile = Math.max(0, firstChangedTile, newestTile - TILE_SLOT_COUNT + 1); tile <= newestTile; tile++) {
             const names = TILE_SLOTS[tile % TILE_SLOT_COUNT];
             const firstColumn = tile * TILE_COLUMNS;
             const lastColumn = Math.min(firstColumn + TILE_COLUMNS + TILE_OVERLAP_COLUMNS, newestColumn);
-            const paths = history.traceColumns(firstColumn - TILE_OVERLAP_COLUMNS, lastColumn, scale);
-            paths.forEach((path, index) => setMark(names.steps[index], path));
+            const paths = history.traceColumns(firstColumn - TILE_OVERLAP_COLUMNS, lastColumn, options);
+            paths.forEach((path, stepIndex) => setMark(names.steps[stepIndex], path));
             setMark(names.firstColumn, firstColumn);
         }
         setMark('newest-column', newestColumn);
-        firstUnfinishedTile = Math.floor((newestColumn - history.provisionalColumnCount - TILE_OVERLAP_COLUMNS) / TILE_COLUMNS);
+        drawnColumn = newestColumn;
     });
 };

@@ -31,6 +31,6 @@ export function getVectorscopeGeometry({ width, height, detail }: ModuleContext)
         ? Infinity
         : Math.hypot(centreX - LOWER_FIGURE_WIDTH_EM * figureFontSize, height - centreY - figureHeight);
     const radius = Math.max(1, Math.floor(Math.min(centreX - margin, centreY - margin - 1, lowerClearance)));
-    const hasUpperFigures = detail === 'full' && Math.hypot(centreX - figureWidth, centreY - figureHeight) >= radius + LABEL_MARGIN / 2;
+    const hasUpperFigures = Math.hypot(centreX - figureWidth, centreY - figureHeight) >= radius + LABEL_MARGIN / 2;
     return { centreX, centreY, radius, figureFontSize, figureWidth, hasUpperFigures };
 }
