@@ -36,6 +36,7 @@ test('a master and a stem reach a tablet whole, with their timecode', async () =
 test('raw PCM on standard input reaches a tablet whole', async () => {
     const samples = encodeSamples({ ...STEREO_TONE, bitCount: 32, isFloat: true, sampleRate: 44100 });
     const tablet = await sendToTablet(['-', '--encoding', 'f32le', '--rate', '44100', '--channels', 'l,', 'r'], samples);
+    const [master] = tablet.engine.session.sources;
 
-    expect(tablet.getFigures(tablet.engine.session.sources[0].id)).toMatchObject({ integrated: expect.closeTo(-23, 1), measuredSeconds: 0.6 });
+    expect(tablet.getFigures(master.id)).toMatchObject({ integrated: expect.closeTo(-23, 1), measuredSeconds: 0.6 });
 });

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { createTemporaryDirectory } from './cleanUp';
 import type { Signal } from './signals';
 
-export interface WavOptions {
+interface WavOptions {
     /** One for each channel. */
     signals: Signal[];
     seconds?: number;

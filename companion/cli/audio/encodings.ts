@@ -16,7 +16,7 @@ export const ENCODINGS = {
     f64le: { byteCount: 8, readSample: (view, offset) => view.getFloat64(offset, true) },
 } satisfies Record<string, SampleEncoding>;
 
-export type Encoding = keyof typeof ENCODINGS;
+type Encoding = keyof typeof ENCODINGS;
 
 export function isEncoding(name: string): name is Encoding {
     return Object.hasOwn(ENCODINGS, name);

@@ -3,7 +3,7 @@ import type { Session } from '@/stream/session';
 const HISTORY_SECONDS = 10;
 const MAX_HISTORY_BYTES = 256 * 1024 * 1024;
 
-export interface StoredFrame {
+interface StoredFrame {
     session: Session;
     sequence: number;
     sampleCount: number;

@@ -9,7 +9,7 @@ export const MIN_SAMPLE_RATE = 44100;
 export const MAX_SAMPLE_RATE = 192000;
 
 /** Gives each source the channels that follow those of the source before it. */
-export function assignChannels(sources: Array<Omit<Source, 'firstChannel'>>): Source[] {
+function assignChannels(sources: Array<Omit<Source, 'firstChannel'>>): Source[] {
     let channelCount = 0;
     return sources.map((source) => {
         channelCount += source.speakers.length;
