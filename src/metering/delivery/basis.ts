@@ -1,3 +1,4 @@
+import { roundToTenth } from '@/utility/formatNumber';
 import type { ProgrammeFigures } from '../loudness/types';
 import { isWiderThanReRender, type Mix } from './mix';
 import type { Standard } from './standards';
@@ -31,8 +32,9 @@ function selectDialogueBasis(programme: Basis, standard: Standard, mix: Mix): Ba
         return { ...programme, method: 'dialogue', loudness: null, missingInput: 'dialogueStem' };
     }
     const dialoguePercent = Math.round(dialogue.share * 100);
-    // Time that the dialogue stem missed has to be played again, like time that the mix missed.
-    const figures = { ...mix.figures, unplayedSeconds: mix.figures.unplayedSeconds + dialogue.unkeyedSeconds };
+    // Time that only the dialogue stem missed has to be played again too. A gap in the stream is missed by both.
+    const unkeyedSeconds = Math.max(0, roundToTenth(dialogue.unkeyedSeconds - mix.figures.gapSeconds));
+    const figures = { ...mix.figures, unplayedSeconds: mix.figures.unplayedSeconds + unkeyedSeconds };
     const estimate = { ...programme, figures, isEstimate: true, dialoguePercent };
     if (standard.sparseDialogueTarget && dialoguePercent < SPARSE_DIALOGUE_PERCENT) {
         return { ...estimate, ...standard.sparseDialogueTarget, method: 'sparseDialogue' };

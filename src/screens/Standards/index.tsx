@@ -15,12 +15,12 @@ import { selectReRenderSource } from '@/store/loudness/selectors';
 import { useEngine } from '@/utility/services';
 import usePeriodicRender from '@/utility/usePeriodicRender';
 import DeliveryCheck from '../modals/DeliveryCheck';
-import { describeVerdict } from '../modals/DeliveryCheck/verdictText';
 import CategoryHeader from './components/CategoryHeader';
 import StandardRow from './components/StandardRow';
+import { describeMixVerdict } from './standardText';
 
 const REFRESH_INTERVAL_MS = 1000;
-const TABLE_MIN_WIDTH = 1000;
+const TABLE_MIN_WIDTH = 800;
 
 export default function Standards(): ReactElement {
     const engine = useEngine();
@@ -47,7 +47,7 @@ export default function Standards(): ReactElement {
                                 <Hairline />
                                 <StandardRow
                                     standard={standard}
-                                    verdict={mix && describeVerdict(judgeMix(standard, mix))}
+                                    verdict={mix && describeMixVerdict(judgeMix(standard, mix))}
                                     hasColumns={hasColumns}
                                 />
                             </Fragment>
@@ -55,7 +55,7 @@ export default function Standards(): ReactElement {
                     </View>
                 </View>
             ))}
-            <Caption>{t('standards-intro')}</Caption>
+            <Caption>{t('standards-footnote')}</Caption>
             {isCheckOpen && input && <DeliveryCheck input={input} onClose={() => setIsCheckOpen(false)} />}
         </ScrollScreen>
     );

@@ -1,7 +1,8 @@
 import { t } from '@/localisation';
 import { SPARSE_DIALOGUE_PERCENT } from '@/metering/delivery/basis';
 import type { Standard } from '@/metering/delivery/standards';
-import { describeLimit } from '@/screens/modals/DeliveryCheck/checkText';
+import type { Verdict } from '@/metering/delivery/verdict';
+import { describeVerdict, type VerdictText } from '@/screens/modals/DeliveryCheck/verdictText';
 import { formatDuration } from '@/utility/formatDuration';
 import { formatSignedNumber } from '@/utility/formatNumber';
 
@@ -27,6 +28,16 @@ export function describeSource({ evidence, source, sourceDate }: Standard): stri
     return t(`standards-source-${evidence}`, { source, date: sourceDate });
 }
 
+/** The verdict's wording, with the dialogue share where it depends on one. */
+export function describeMixVerdict(verdict: Verdict): VerdictText {
+    const text = describeVerdict(verdict);
+    const percent = verdict.basis.dialoguePercent;
+    if (percent === undefined || verdict.outcome === 'empty') {
+        return text;
+    }
+    return { ...text, reasons: [...text.reasons, t('standards-dialogue-share', { percent })] };
+}
+
 function describeExtraLimit(rule: 'maxShortTerm' | 'maxProgramme' | 'loudMix', limit?: number): string | undefined {
     return limit === undefined ? undefined : t(`standards-rule-${rule}`, { limit: formatSignedNumber(limit) });
 }
@@ -48,7 +59,7 @@ export function describeExtraRules(standard: Standard): string {
         describeExtraLimit('loudMix', standard.loudMixCeilingDbtp),
         describeOtherTarget('sparseDialogue', standard.sparseDialogueTarget),
         describeOtherTarget('stereo', standard.stereoTarget),
-        lraGuideLu && t('standards-rule-lra', { limit: describeLimit({ name: 'lra', ...lraGuideLu, isAdvisory: true }) }),
+        lraGuideLu && t(lraGuideLu.minimum === undefined ? 'standards-rule-lra-maximum' : 'standards-rule-lra', lraGuideLu),
         minimumDurationSeconds && t('standards-rule-duration', { duration: formatDuration(minimumDurationSeconds) }),
         standard.usesReRender && t('standards-rule-reRender'),
         standard.isAttenuationOnly && t('standards-rule-attenuationOnly'),

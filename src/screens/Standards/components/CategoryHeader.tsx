@@ -5,7 +5,7 @@ import { Caption, Heading } from '@/components/Typography';
 import { t } from '@/localisation';
 import type { Standard } from '@/metering/delivery/standards';
 import { COLUMNS } from '../standardText';
-import { FigureCell, ROW_PADDING, VerdictCell } from './cells';
+import { FigureCell, RADIO_SIZE, ROW_PADDING, VerdictCell } from './cells';
 
 interface CategoryHeaderProps {
     category: Standard['category'];
@@ -13,14 +13,26 @@ interface CategoryHeaderProps {
 }
 
 const Container = styled(Row)`
-    padding: 0px ${ROW_PADDING}px 10px 0px;
+    padding: 0px ${ROW_PADDING}px 10px;
+`;
+
+/** As wide as the same part of a row, which also has a radio button, so that the columns line up. */
+const Columns = styled(Row)`
+    flex: 1;
+    margin-left: ${RADIO_SIZE + ROW_PADDING}px;
+`;
+
+const Name = styled(Fill)`
+    margin-left: ${-RADIO_SIZE - 2 * ROW_PADDING}px;
 `;
 
 function CategoryHeader({ category, hasColumns }: CategoryHeaderProps): ReactElement {
     return (
-        <Container $gap={12}>
-            <Fill><Heading>{t(`standards-category-${category}`)}</Heading></Fill>
-            {hasColumns && COLUMNS.map((column) => <FigureCell key={column}><Caption>{t(`standards-${column}`)}</Caption></FigureCell>)}
+        <Container $gap={ROW_PADDING}>
+            <Columns>
+                <Name><Heading>{t(`standards-category-${category}`)}</Heading></Name>
+                {hasColumns && COLUMNS.map((column) => <FigureCell key={column}><Caption>{t(`standards-${column}`)}</Caption></FigureCell>)}
+            </Columns>
             {hasColumns && <VerdictCell><Caption>{t('standards-mix')}</Caption></VerdictCell>}
         </Container>
     );

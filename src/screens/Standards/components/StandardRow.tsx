@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { shallowEqual } from 'react-redux';
 import styled from 'styled-components/native';
-import { Column, Row } from '@/components/Layout';
+import { Column, Fill, Row } from '@/components/Layout';
 import { applyOpacity } from '@/components/theme';
 import Touchable from '@/components/Touchable';
 import { Caption, Figure, Label } from '@/components/Typography';
@@ -11,7 +10,7 @@ import type { VerdictText } from '@/screens/modals/DeliveryCheck/verdictText';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { setStandard } from '@/store/board';
 import { COLUMNS, describeColumns, describeExtraRules, describeSource } from '../standardText';
-import { FigureCell, ROW_PADDING, VerdictCell } from './cells';
+import { FigureCell, RADIO_SIZE, ROW_PADDING, VerdictCell } from './cells';
 import MixVerdict from './MixVerdict';
 
 interface StandardRowProps {
@@ -25,15 +24,15 @@ interface StandardRowProps {
 const Container = styled(Touchable)<{ $isActive: boolean }>`
     flex-direction: row;
     align-items: flex-start;
-    gap: 12px;
+    gap: ${ROW_PADDING}px;
     padding: ${ROW_PADDING}px;
     background-color: ${({ theme, $isActive }) => applyOpacity(theme.colours.accent, $isActive ? 0.07 : 0)};
 `;
 
 const Radio = styled.View<{ $isActive: boolean }>`
-    width: 18px;
-    height: 18px;
-    border-radius: 9px;
+    width: ${RADIO_SIZE}px;
+    height: ${RADIO_SIZE}px;
+    border-radius: ${RADIO_SIZE / 2}px;
     border-width: ${({ $isActive }) => ($isActive ? 5.5 : 1.5)}px;
     border-color: ${({ theme, $isActive }) => ($isActive ? theme.colours.accent : theme.colours.textSecondary)};
 `;
@@ -42,9 +41,9 @@ const Content = styled(Column)`
     flex: 1;
 `;
 
-const StackedFigures = styled(Row)`
-    justify-content: space-between;
-    max-width: 440px;
+const StackedFigure = styled.View`
+    min-width: 24%;
+    padding-right: 8px;
 `;
 
 function StandardRow({ standard, verdict, hasColumns }: StandardRowProps): ReactElement {
@@ -57,7 +56,7 @@ function StandardRow({ standard, verdict, hasColumns }: StandardRowProps): React
     const notes = (
         <Column $gap={0}>
             {extraRules ? <Caption>{extraRules}</Caption> : null}
-            <Caption>{describeSource(standard)}</Caption>
+            <Caption>{t('standards-source', { source: describeSource(standard) })}</Caption>
         </Column>
     );
 
@@ -72,21 +71,26 @@ function StandardRow({ standard, verdict, hasColumns }: StandardRowProps): React
             <Radio $isActive={isActive} />
             {hasColumns ? (
                 <>
-                    <Content $gap={2}>{name}{notes}</Content>
-                    {COLUMNS.map((column) => <FigureCell key={column}><Figure>{values[column]}</Figure></FigureCell>)}
+                    <Content $gap={4}>
+                        <Row>
+                            <Fill>{name}</Fill>
+                            {COLUMNS.map((column) => <FigureCell key={column}><Figure>{values[column]}</Figure></FigureCell>)}
+                        </Row>
+                        {notes}
+                    </Content>
                     <VerdictCell>{verdict ? <MixVerdict {...verdict} /> : <Caption>{t('standards-no-audio')}</Caption>}</VerdictCell>
                 </>
             ) : (
                 <Content $gap={10}>
                     {name}
-                    <StackedFigures $wrap>
+                    <Row $gap={0} $wrap>
                         {COLUMNS.map((column) => (
-                            <Column key={column} $gap={0}>
+                            <StackedFigure key={column}>
                                 <Caption>{t(`standards-${column}`)}</Caption>
                                 <Figure>{values[column]}</Figure>
-                            </Column>
+                            </StackedFigure>
                         ))}
-                    </StackedFigures>
+                    </Row>
                     {verdict && <MixVerdict {...verdict} />}
                     {notes}
                 </Content>
@@ -96,7 +100,8 @@ function StandardRow({ standard, verdict, hasColumns }: StandardRowProps): React
 }
 
 function areRowsEqual(previous: StandardRowProps, next: StandardRowProps): boolean {
-    return previous.standard === next.standard && previous.hasColumns === next.hasColumns && shallowEqual(previous.verdict, next.verdict);
+    return previous.standard === next.standard && previous.hasColumns === next.hasColumns
+        && JSON.stringify(previous.verdict) === JSON.stringify(next.verdict);
 }
 
 export default memo(StandardRow, areRowsEqual);

@@ -1,11 +1,12 @@
 import styled from 'styled-components/native';
 
 export const ROW_PADDING = 12;
+export const RADIO_SIZE = 18;
 
 export const FigureCell = styled.View`
-    width: 88px;
+    width: 15%;
 `;
 
 export const VerdictCell = styled.View`
-    width: 230px;
+    width: 26%;
 `;

@@ -33,7 +33,7 @@ function formatFigure(name: CheckName, value: number): string {
     return name === 'duration' ? formatDuration(value) : `${formatLevel(value)} ${UNITS[name]}`;
 }
 
-export function describeLimit({ name, minimum, maximum, isAdvisory }: Pick<Check, 'name' | 'minimum' | 'maximum' | 'isAdvisory'>): string {
+function describeLimit({ name, minimum, maximum, isAdvisory }: Check): string {
     let limit: string;
     if (maximum === undefined) {
         limit = t('delivery-limit-minimum', { minimum: formatFigure(name, minimum ?? 0) });

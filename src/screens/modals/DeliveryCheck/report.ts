@@ -52,7 +52,7 @@ export function createReport({ input, standard, measurement, roleNames, date }: 
     const { session, source } = input;
     const assessment = assessDelivery(input, standard, measurement);
     const { verdict } = assessment;
-    const { title, detail } = describeVerdict(verdict);
+    const { title, reasons } = describeVerdict(verdict);
     const advice = describeAdvice(verdict);
     const sections = [
         [t('report-title')],
@@ -66,7 +66,7 @@ export function createReport({ input, standard, measurement, roleNames, date }: 
             `${t('delivery-range')}: ${describeRange(measurement, session)}`,
         ],
         [
-            `${t('report-verdict')}: ${title}. ${detail}.`,
+            `${t('report-verdict')}: ${title}. ${reasons.join('. ')}.`,
             ...(advice ? [`${advice.gain} ${advice.headroom}`] : []),
             ...listCaveats(verdict.basis, roleNames),
         ],

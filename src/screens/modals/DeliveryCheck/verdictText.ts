@@ -3,12 +3,13 @@ import { type Basis, SPARSE_DIALOGUE_PERCENT } from '@/metering/delivery/basis';
 import type { Check } from '@/metering/delivery/checks';
 import type { Outcome, Verdict } from '@/metering/delivery/verdict';
 import { formatDuration } from '@/utility/formatDuration';
-import { formatLevel, formatSignedNumber } from '@/utility/formatNumber';
+import { formatLevel, formatSignedNumber, roundToTenth } from '@/utility/formatNumber';
 
 export interface VerdictText {
     outcome: Outcome;
     title: string;
-    detail: string;
+    /** One for each failed limit, or else a single one. */
+    reasons: string[];
 }
 
 /** The names of the sources that the user nominated; empty when there is none. */
@@ -33,30 +34,27 @@ function describeOutcome({ outcome, advice }: Verdict): string {
 }
 
 function describeFailure({ name, excess }: Check, { basis, advice }: Verdict): string {
-    if (name === 'loudness') {
-        return t(excess > 0 ? 'verdict-too-loud' : 'verdict-too-quiet', { amount: formatAmount(advice?.gainDb ?? excess) });
+    switch (name) {
+        case 'truePeak':
+            return basis.figures.isClipped ? t('verdict-clipped') : t('verdict-over-truePeak', { amount: formatAmount(excess) });
+        case 'maxShortTerm':
+        case 'maxProgramme':
+            return t(`verdict-over-${name}`, { amount: formatAmount(excess) });
+        default:
+            return t(excess > 0 ? 'verdict-too-loud' : 'verdict-too-quiet', { amount: formatAmount(advice?.gainDb ?? excess) });
     }
-    if (name === 'truePeak' && basis.figures.isClipped) {
-        return t('verdict-clipped');
-    }
-    return t('verdict-over', { name: t(`delivery-check-${name}`), amount: formatAmount(excess), unit: name === 'truePeak' ? 'dB' : 'LU' });
 }
 
-function describeReason(verdict: Verdict): string {
-    const { outcome, basis, checks } = verdict;
-    const failures = checks.filter(({ status }) => status === 'fail');
-    if (failures.length > 0) {
-        return failures.map((failure) => describeFailure(failure, verdict)).join(' · ');
-    }
+function describeState({ outcome, basis, advice }: Verdict): string {
     if (basis.missingInput) {
         return t(`verdict-missing-${basis.missingInput}`);
     }
-    const { gapCount } = basis.figures;
+    const { gapCount, integrated } = basis.figures;
     switch (outcome) {
         case 'empty':
             return t('verdict-detail-empty');
         case 'playback':
-            return t('verdict-detail-playback', { target: formatSignedNumber(basis.targetLufs) });
+            return t('verdict-detail-playback', { loudness: formatLevel(roundToTenth(integrated) + (advice?.playbackGainDb ?? 0)) });
         case 'incomplete':
             return gapCount > 0 ? t('verdict-detail-gaps', { count: gapCount }) : t('verdict-detail-unplayed');
         default:
@@ -65,10 +63,14 @@ function describeReason(verdict: Verdict): string {
 }
 
 export function describeVerdict(verdict: Verdict): VerdictText {
-    const { outcome, basis } = verdict;
+    const { outcome, basis, checks } = verdict;
     const title = describeOutcome(verdict);
-    const isEstimate = basis.isEstimate && outcome !== 'empty';
-    return { outcome, title: isEstimate ? t('verdict-estimate', { title }) : title, detail: describeReason(verdict) };
+    const failures = checks.filter(({ status }) => status === 'fail');
+    return {
+        outcome,
+        title: basis.isEstimate && outcome !== 'empty' ? t('verdict-estimate', { title }) : title,
+        reasons: failures.length > 0 ? failures.map((failure) => describeFailure(failure, verdict)) : [describeState(verdict)],
+    };
 }
 
 /** The gain that reaches the target, and what it leaves for true peak. */

@@ -10,7 +10,7 @@ interface Box {
 
 interface PanelLayout {
     readouts: Box;
-    /** Null when the panel is too low for bars. */
+    /** Null when the panel is too small for bars. */
     bars: Box | null;
     notes: Box;
     verdict: Box;
@@ -21,10 +21,11 @@ interface PanelLayout {
 
 const SIDE_BY_SIDE_MIN_WIDTH = 560;
 const SIDE_BY_SIDE_MIN_ASPECT = 2;
-const MIN_HEIGHT_FOR_BARS = 225;
+/** In square points. The bars give way rather than leave the readouts less. */
+const MIN_READOUT_AREA = 27000;
 const NOTE_LINE_HEIGHT = 16;
 const NOTES_PADDING = 8;
-const BARS_HEIGHT = { share: 0.17, minimum: 50, maximum: 88 };
+const BARS_HEIGHT = { share: 0.17, minimum: 56, maximum: 88 };
 const COLUMN_GAP = 14;
 export const CONTROL_GAP = 4;
 
@@ -47,6 +48,6 @@ export function createPanelLayout(width: number, height: number, noteLineCount: 
         return { readouts, bars: createBox(notes.top, notes.top), notes, verdict, buttons, zoom };
     }
     const barsHeight = clamp(height * BARS_HEIGHT.share, BARS_HEIGHT.minimum, BARS_HEIGHT.maximum * zoom);
-    const bars = height >= MIN_HEIGHT_FOR_BARS ? createBox(notes.top, barsHeight) : null;
+    const bars = (notes.top - barsHeight) * width >= MIN_READOUT_AREA ? createBox(notes.top, barsHeight) : null;
     return { readouts: { left: 0, top: 0, width, height: (bars ?? notes).top }, bars, notes, verdict, buttons, zoom };
 }

@@ -23,14 +23,13 @@ type Item = { name: ReadoutName; fontRatio: number };
 
 /** A sign, three tabular digits and a point. */
 const VALUE_WIDTH_EM = 3;
-/** The longest short name with its unit. */
-const CAPTION_WIDTH_EM = 6.3;
+/** Each short name with its unit. */
+const CAPTION_WIDTHS_EM: Record<ReadoutName, number> = { m: 4, s: 4, i: 4, maxM: 6.2, maxS: 6.2, lra: 4.8, truePeak: 4.8 };
 const LINE_HEIGHT_EM = 1.25;
 
 const FONT_RATIOS: Record<ReadoutName, number> = { m: 1, s: 1, i: 1.4, maxM: 0.62, maxS: 0.62, lra: 0.62, truePeak: 0.62 };
-const FULL_SIZE_RATIO = 1;
-/** Full-size and small readouts share a row only when that gains this much font size. */
-const MIXED_ROW_PENALTY = 0.85;
+/** Discounts an arrangement's font size for each irregular row. */
+const IRREGULAR_ROW_PENALTY = 0.8;
 const FONT_SEARCH_STEPS = [128, 64, 32, 16, 8, 4, 2, 1];
 
 function sum(values: number[]): number {
@@ -46,7 +45,9 @@ function listRowBreaks(items: Item[]): Item[][][] {
 }
 
 function getMinimumWidths(row: Item[], fontSize: number, { captionSize, padding }: Spacing): number[] {
-    return row.map(({ fontRatio }) => Math.max(VALUE_WIDTH_EM * fontRatio * fontSize, CAPTION_WIDTH_EM * captionSize) + 2 * padding);
+    return row.map(({ name, fontRatio }) => {
+        return Math.max(VALUE_WIDTH_EM * fontRatio * fontSize, CAPTION_WIDTHS_EM[name] * captionSize) + 2 * padding;
+    });
 }
 
 function getMinimumHeights(rows: Item[][], fontSize: number, { captionSize, padding }: Spacing): number[] {
@@ -61,6 +62,14 @@ function findFontSize(rows: Item[][], area: Size, spacing: Spacing): number {
     return FONT_SEARCH_STEPS.reduce((fontSize, step) => (isFitting(fontSize + step) ? fontSize + step : fontSize), 0);
 }
 
+/** Whether `row` mixes small readouts with larger ones, or gives a whole row to one that is not of the largest size. */
+function isIrregular(row: Item[]): boolean {
+    if (row.length === 1) {
+        return row[0].fontRatio < FONT_RATIOS.i;
+    }
+    return new Set(row.map(({ fontRatio }) => fontRatio < 1)).size > 1;
+}
+
 /** Scales `lengths` so that they and the gaps between them fill `total`. */
 function stretchLengths(lengths: number[], total: number, gap: number): number[] {
     const factor = (total - gap * (lengths.length - 1)) / sum(lengths);
@@ -70,14 +79,15 @@ function stretchLengths(lengths: number[], total: number, gap: number): number[]
 /** Fills `area` with the readouts in the user's order and then true peak, in the rows that give the largest digits. */
 export function createReadoutGrid(area: Size, { readoutOrder, lraLarge }: ModuleSettings): ReadoutGrid {
     const side = Math.sqrt(Math.max(0, area.width * area.height));
-    const spacing = { captionSize: Math.round(clamp(side / 27, 10, 22)), padding: clamp(side / 20 - 5, 2, 12), gap: side < 200 ? 2 : 4 };
+    const spacing = { captionSize: Math.round(clamp(7 + side / 64, 10, 22)), padding: clamp(side / 28 - 3, 2, 16), gap: side < 200 ? 2 : 4 };
     const names: ReadoutName[] = [...readoutOrder, 'truePeak'];
-    const items = names.map((name) => ({ name, fontRatio: name === 'lra' && lraLarge ? FULL_SIZE_RATIO : FONT_RATIOS[name] }));
+    const items = names.map((name) => ({ name, fontRatio: name === 'lra' && lraLarge ? FONT_RATIOS.i : FONT_RATIOS[name] }));
 
     const candidates = listRowBreaks(items).map((rows) => {
         const fontSize = findFontSize(rows, area, spacing);
-        const mixedRows = rows.filter((row) => new Set(row.map(({ fontRatio }) => fontRatio >= FULL_SIZE_RATIO)).size > 1);
-        return { rows, fontSize, score: fontSize * MIXED_ROW_PENALTY ** mixedRows.length };
+        const isSingleColumn = rows.length === items.length;
+        const irregularRowCount = isSingleColumn ? 0 : rows.filter(isIrregular).length;
+        return { rows, fontSize, score: fontSize * IRREGULAR_ROW_PENALTY ** irregularRowCount };
     });
     const best = candidates.reduce((leader, candidate) => (candidate.score > leader.score ? candidate : leader));
 

@@ -1,7 +1,12 @@
-/** Slightly above the mean advance of Inter Medium in the panel's captions. */
-const CHARACTER_WIDTH_EM = 0.6;
+/** Approximate advances of Inter Medium, in em. */
+function getCharacterWidth(character: string): number {
+    if (' .·:-/Ifilrt'.includes(character)) {
+        return 0.35;
+    }
+    return 'Mmw%'.includes(character) ? 0.92 : 0.63;
+}
 
 /** An estimate, to choose between a long and a short wording without a layout pass. */
 export function isTextFitting(text: string, fontSize: number, width: number): boolean {
-    return text.length * fontSize * CHARACTER_WIDTH_EM <= width;
+    return fontSize * [...text].reduce((total, character) => total + getCharacterWidth(character), 0) <= width;
 }

@@ -3,8 +3,10 @@ import { formatCoordinate, formatPoint } from '../shared/pathData';
 
 /** Angles are in turns, clockwise from twelve o'clock. The rim leaves an opening at six o'clock. */
 const RIM_SWEEP_TURNS = 5 / 6;
-export const RIM_SEGMENT_COUNT = 54;
-const RIM_SEGMENT_FILL = 0.72;
+/** One segment for each half LU of the +9 scale, and twice as many on a large dial. */
+const RIM_SEGMENT_COUNT = 54;
+const LARGE_DIAL_RADIUS = 130;
+const RIM_SEGMENT_FILL = 0.68;
 
 /** The dial is drawn in a square of `diameter` points whose top left corner is at `left`, `top` in the module. */
 export interface RadarGeometry {
@@ -13,6 +15,7 @@ export interface RadarGeometry {
     diameter: number;
     centre: number;
     rimWidth: number;
+    rimSegmentCount: number;
     /** The history runs from `hubRadius` at the scale's quiet end to `plotRadius` at its loud end. */
     plotRadius: number;
     hubRadius: number;
@@ -28,6 +31,7 @@ export function createGeometry({ width, height }: { width: number; height: numbe
         diameter: 2 * centre,
         centre,
         rimWidth,
+        rimSegmentCount: RIM_SEGMENT_COUNT * (centre >= LARGE_DIAL_RADIUS ? 2 : 1),
         plotRadius,
         hubRadius: plotRadius * 0.1,
     };
@@ -46,22 +50,21 @@ export function formatPolarPoint({ centre }: RadarGeometry, radius: number, turn
     return formatPoint(centre + radius * Math.sin(angle), centre - radius * Math.cos(angle));
 }
 
-/** A sector of the plot from twelve o'clock to `turns`. */
-export function formatSector(geometry: RadarGeometry, turns: number): string {
+export function formatSector(geometry: RadarGeometry, startTurns: number, endTurns: number): string {
     const { centre, plotRadius } = geometry;
     const radius = formatCoordinate(plotRadius);
-    const arc = `A${radius} ${radius} 0 ${turns > 0.5 ? 1 : 0} 1 ${formatPolarPoint(geometry, plotRadius, turns)}`;
-    return `M${centre} ${centre}V${formatCoordinate(centre - plotRadius)}${arc}z`;
+    const arc = `A${radius} ${radius} 0 ${endTurns - startTurns > 0.5 ? 1 : 0} 1 ${formatPolarPoint(geometry, plotRadius, endTurns)}`;
+    return `M${centre} ${centre}L${formatPolarPoint(geometry, plotRadius, startTurns)}${arc}z`;
 }
 
 /** The rim's segments from quiet to loud. Their corners are not rounded to the path grid, where uneven gaps would show. */
-export function listRimSegments({ centre, rimWidth }: RadarGeometry): string[] {
+export function listRimSegments({ centre, rimWidth, rimSegmentCount }: RadarGeometry): string[] {
     const formatCorner = (radius: number, position: number): string => {
-        const angle = 2 * Math.PI * getRimTurns(position / RIM_SEGMENT_COUNT);
+        const angle = 2 * Math.PI * getRimTurns(position / rimSegmentCount);
         return `${(centre + radius * Math.sin(angle)).toFixed(1)} ${(centre - radius * Math.cos(angle)).toFixed(1)}`;
     };
     const innerRadius = centre - rimWidth;
-    return Array.from({ length: RIM_SEGMENT_COUNT }, (_value, index) => {
+    return Array.from({ length: rimSegmentCount }, (_value, index) => {
         const start = index + (1 - RIM_SEGMENT_FILL) / 2;
         const end = start + RIM_SEGMENT_FILL;
         return `M${formatCorner(centre, start)}L${formatCorner(centre, end)}L${formatCorner(innerRadius, end)}L${formatCorner(innerRadius, start)}z`;

@@ -6,7 +6,7 @@ import { HistoryWatcher } from '../shared/loudness/HistoryWatcher';
 import { createLoudnessScale, formatLoudness, getScaleFraction } from '../shared/loudness/scale';
 import { subscribeToLoudness } from '../shared/loudness/subscribeToLoudness';
 import type { StartPainter } from '../types';
-import { createGeometry, listRimSegments, RIM_SEGMENT_COUNT } from './geometry';
+import { createGeometry, listRimSegments } from './geometry';
 import { RadarHistory } from './RadarHistory';
 
 /** The view state is not read: a new one restarts the painter, which shows a reset while no audio arrives. */
@@ -18,11 +18,11 @@ export const startPainter: StartPainter<MeasurementState> = (context, setMark) =
     const overThresholdDbtp = getOverThreshold(context.standard.tpCeilingDbtp);
 
     const segments = listRimSegments(geometry);
-    const countSegments = (lufs: number): number => Math.round(getScaleFraction(scale, lufs) * RIM_SEGMENT_COUNT);
+    const countSegments = (lufs: number): number => Math.round(getScaleFraction(scale, lufs) * segments.length);
     const rimZones = [
         { name: 'rim-normal', start: 0, end: countSegments(scale.warningLufs) },
         { name: 'rim-warning', start: countSegments(scale.warningLufs), end: countSegments(scale.dangerLufs) },
-        { name: 'rim-danger', start: countSegments(scale.dangerLufs), end: RIM_SEGMENT_COUNT },
+        { name: 'rim-danger', start: countSegments(scale.dangerLufs), end: segments.length },
     ];
 
     return subscribeToLoudness(context, ({ momentary, shortTerm, figures, playheadRecord }) => {

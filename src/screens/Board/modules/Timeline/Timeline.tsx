@@ -45,7 +45,7 @@ export default function Timeline({ context }: ModuleViewProps): ReactElement {
             </Markers>
             <Ruler geometry={geometry} projection={projection} viewport={viewport} clock={clock} />
             <Toolbar
-                width={context.width}
+                layout={geometry.toolbar}
                 span={viewport.span}
                 isFollowing={viewport.isFollowing}
                 actions={actions}

@@ -1,16 +1,19 @@
 import { clamp } from '@/utility/clamp';
 import { getScaleFraction, type LoudnessScale } from '../shared/loudness/scale';
 import type { ModuleContext } from '../types';
+import { createToolbarLayout, type ToolbarLayout } from './toolbarLayout';
 import type { Viewport } from './viewport';
 
-export const TOOLBAR_HEIGHT = 44;
 export const COLUMNS_PER_TILE = 64;
 const MIN_COLUMN_WIDTH = 2;
 const LANE_GAP = 4;
-const PEAK_LANE_DBTP = { minimum: -24, maximum: 3 };
+const LOUDNESS_LANE_SHARE = 0.78;
+const PEAK_LANE_DBTP = { minimum: -33, maximum: 3 };
 
 /** The parts of the timeline, in points. The plot is the loudness lane above the true-peak lane, and starts at y = 0. */
 export interface TimelineGeometry {
+    /** Of the scale, the plot and the histogram together. */
+    width: number;
     fontSize: number;
     plotLeft: number;
     plotWidth: number;
@@ -20,6 +23,7 @@ export interface TimelineGeometry {
     histogramLeft: number;
     histogramWidth: number;
     rulerHeight: number;
+    toolbar: ToolbarLayout;
 }
 
 /** Maps records to the plot. Tiles are a whole number of points wide and apart, so that no seam shows between them. */
@@ -34,17 +38,30 @@ export interface Projection {
     scrollOffset: number;
 }
 
-export function createGeometry({ width, height }: Pick<ModuleContext, 'width' | 'height'>): TimelineGeometry {
-    const fontSize = width >= 900 && height >= 450 ? 14 : 11;
-    const plotLeft = Math.round(fontSize * 3);
-    const rulerHeight = fontSize + 9;
-    const plotHeight = Math.max(2 * LANE_GAP, height - TOOLBAR_HEIGHT - rulerHeight);
-    const peakTop = Math.round(plotHeight * 0.78);
+export function createGeometry(area: Pick<ModuleContext, 'width' | 'height'>): TimelineGeometry {
+    const toolbar = createToolbarLayout(area.width, area.height);
+    const width = area.width - (toolbar.isBesidePlot ? toolbar.width + LANE_GAP : 0);
+    const height = area.height - (toolbar.isBesidePlot ? 0 : toolbar.height);
+    const fontSize = width >= 900 && height >= 400 ? 14 : 11;
+    const plotLeft = fontSize * 3;
+    const rulerHeight = fontSize + 11;
+    const plotHeight = Math.max(2 * LANE_GAP, height - rulerHeight);
+    const peakTop = Math.round(plotHeight * LOUDNESS_LANE_SHARE);
     const histogramWidth = Math.round(clamp(width * 0.09, 28, 120));
     const histogramLeft = width - histogramWidth;
-    const plotWidth = Math.max(1, histogramLeft - LANE_GAP - plotLeft);
-    const loudnessHeight = peakTop - LANE_GAP;
-    return { fontSize, plotLeft, plotWidth, plotHeight, loudnessHeight, peakTop, histogramLeft, histogramWidth, rulerHeight };
+    return {
+        width,
+        fontSize,
+        plotLeft,
+        plotWidth: Math.max(1, histogramLeft - LANE_GAP - plotLeft),
+        plotHeight,
+        loudnessHeight: peakTop - LANE_GAP,
+        peakTop,
+        histogramLeft,
+        histogramWidth,
+        rulerHeight,
+        toolbar,
+    };
 }
 
 export function createProjection({ centre, span }: Viewport, plotWidth: number): Projection {

@@ -21,7 +21,7 @@ const Card = styled(Column)<{ $colour: ColourRole }>`
 `;
 
 export default function VerdictSummary({ verdict, subject }: VerdictSummaryProps): ReactElement {
-    const { title, detail } = describeVerdict(verdict);
+    const { title, reasons } = describeVerdict(verdict);
     const { icon, colour } = OUTCOME_STYLES[verdict.outcome];
     const advice = describeAdvice(verdict);
     return (
@@ -32,7 +32,7 @@ export default function VerdictSummary({ verdict, subject }: VerdictSummaryProps
                     <Icon source={icon} colour={colour} size={44} />
                     <Fill>
                         <Title $colour={colour}>{title}</Title>
-                        <Text>{detail}</Text>
+                        <Text>{reasons.join(' · ')}</Text>
                     </Fill>
                 </Row>
             </Card>

@@ -1,13 +1,13 @@
 import { memo, type ReactElement, useId } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Defs, Line, LinearGradient, Rect } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { t } from '@/localisation';
 import Layer from '../../shared/Layer';
-import { READING_TIMING } from '../../shared/loudness/readingTiming';
 import { createLoudnessScale, getScaleFraction, listLoudnessTicks } from '../../shared/loudness/scale';
 import TargetTag from '../../shared/loudness/TargetTag';
+import useInterpolatedMark from '../../shared/loudness/useInterpolatedMark';
 import { renderZoneStops } from '../../shared/loudness/zoneStops';
 import ScaleLabel from '../../shared/ScaleLabel';
 import type { Marks } from '../../shared/useMarks';
@@ -33,8 +33,8 @@ const Track = styled.View`
 /** Covers the part of a bar above its reading, so that the bar's zones are drawn only once. */
 function Cover({ marks, name, width }: { marks: Marks; name: string; width: number }): ReactElement {
     const backgroundColor = useTheme().colours.plot;
-    const fraction = marks.get(name);
-    const style = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(Number(fraction.get()) * width, READING_TIMING) }] }));
+    const fraction = useInterpolatedMark(marks, name);
+    const style = useAnimatedStyle(() => ({ transform: [{ translateX: fraction.get() * width }] }));
     return <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor }, style]} />;
 }
 

@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import LiveText from '@/components/LiveText';
-import { applyOpacity } from '@/components/theme';
 import { t } from '@/localisation';
 import MeterCaption from '../../shared/loudness/MeterCaption';
 import type { Marks } from '../../shared/useMarks';
 import type { ReadoutCell, ReadoutGrid } from '../readoutGrid';
-import { isTextFitting } from '../textFit';
 
 interface ReadoutTileProps {
     cell: ReadoutCell;
     grid: ReadoutGrid;
     marks: Marks;
+    /** The full name, for screen readers. `caption` is the name that is drawn. */
+    title: string;
+    caption: string;
     unit: string;
-    /** Tints the integrated readout, which is the figure that gets delivered. */
-    colourIdx: number;
     isUnsettled: boolean;
 }
 
@@ -35,20 +34,18 @@ const ValueArea = styled.View`
     justify-content: center;
 `;
 
-export default function ReadoutTile({ cell, grid, marks, unit, colourIdx, isUnsettled }: ReadoutTileProps): ReactElement {
-    const { colours, palette } = useTheme();
+export default function ReadoutTile(props: ReadoutTileProps): ReactElement {
+    const { cell, grid, marks, title, caption, unit, isUnsettled } = props;
+    const { colours } = useTheme();
     const { name, width, height, fontSize } = cell;
     const { captionSize, padding } = grid;
-    const titleKey = isUnsettled ? 'lra-unsettled' : name;
-    const title = t(`loudness-${titleKey}`);
-    const hasRoomForTitle = isTextFitting(`${title} ${unit}`, captionSize, width - 2 * padding);
-    const backgroundColor = name === 'i' ? applyOpacity(palette[colourIdx], 0.12) : colours.plot;
+    const backgroundColor = name === 'i' ? colours.control : colours.plot;
 
     return (
         <Tile $padding={padding} style={{ width, height, backgroundColor }}>
             <Captions $padding={padding} aria-hidden>
                 <MeterCaption $fontSize={captionSize} $colour={name === 'i' ? 'text' : 'textSecondary'}>
-                    {hasRoomForTitle ? title : t(`loudness-${titleKey}-short`)}
+                    {caption}
                 </MeterCaption>
                 <MeterCaption $fontSize={captionSize}>{unit}</MeterCaption>
             </Captions>

@@ -10,6 +10,7 @@ import type { Verdict } from '@/metering/delivery/verdict';
 import { OUTCOME_STYLES } from '@/screens/modals/DeliveryCheck/components/outcomeStyles';
 import { describeVerdict } from '@/screens/modals/DeliveryCheck/verdictText';
 import MeterCaption from '../../shared/loudness/MeterCaption';
+import { isTextFitting } from '../textFit';
 
 interface VerdictButtonProps {
     verdict: Verdict;
@@ -19,6 +20,11 @@ interface VerdictButtonProps {
 }
 
 const MIN_WIDTH_FOR_ICONS = 210;
+const SPACING = 8;
+const ICON_SIZE = 28;
+const CHEVRON_SIZE = 14;
+const TITLE_SIZES = [16, 14, 13, 12, 11];
+const SMALLEST_TITLE_SIZE = 10;
 
 const Container = styled(Touchable)<{ $colour: ColourRole; $spacing: number }>`
     flex: 1;
@@ -35,17 +41,30 @@ const VerdictTitle = styled(MeterCaption)`
 `;
 
 export default function VerdictButton({ verdict, width, zoom, onPress }: VerdictButtonProps): ReactElement {
-    const { title, detail } = describeVerdict(verdict);
+    const { title, reasons } = describeVerdict(verdict);
     const { icon, colour } = OUTCOME_STYLES[verdict.outcome];
+    const detail = reasons.join(' · ');
     const hasIcons = width >= MIN_WIDTH_FOR_ICONS;
+    const textWidth = width / zoom - 2 * SPACING - (hasIcons ? ICON_SIZE + CHEVRON_SIZE + 2 * SPACING : 0);
+    const titleSize = TITLE_SIZES.find((size) => isTextFitting(title, size, textWidth)) ?? SMALLEST_TITLE_SIZE;
+    const detailSize = hasIcons ? 12 : 11;
+
     return (
-        <Container aria-label={t('delivery-open', { title, detail })} testID="verdict" $colour={colour} $spacing={8 * zoom} onPress={onPress}>
-            {hasIcons && <Icon source={icon} colour={colour} size={28 * zoom} />}
+        <Container
+            aria-label={t('delivery-open', { title, detail })}
+            testID="verdict"
+            $colour={colour}
+            $spacing={SPACING * zoom}
+            onPress={onPress}
+        >
+            {hasIcons && <Icon source={icon} colour={colour} size={ICON_SIZE * zoom} />}
             <Fill>
-                <VerdictTitle $fontSize={Math.round((hasIcons ? 16 : 13) * zoom)} $colour={colour}>{title}</VerdictTitle>
-                <MeterCaption $fontSize={Math.round((hasIcons ? 12 : 11) * zoom)}>{detail}</MeterCaption>
+                <VerdictTitle $fontSize={Math.floor(titleSize * zoom)} $colour={colour}>{title}</VerdictTitle>
+                <MeterCaption $fontSize={Math.floor(detailSize * zoom)}>
+                    {isTextFitting(detail, detailSize, textWidth) ? detail : reasons[0]}
+                </MeterCaption>
             </Fill>
-            {hasIcons && <Icon source={ChevronIcon} size={14 * zoom} />}
+            {hasIcons && <Icon source={ChevronIcon} size={CHEVRON_SIZE * zoom} />}
         </Container>
     );
 }

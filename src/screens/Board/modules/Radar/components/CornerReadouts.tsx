@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import styled, { useTheme } from 'styled-components/native';
+import { Row } from '@/components/Layout';
 import LiveText from '@/components/LiveText';
 import { t } from '@/localisation';
 import MeterCaption from '../../shared/loudness/MeterCaption';
@@ -23,6 +24,10 @@ const CORNERS = [
 
 const FONT_SIZES = [64, 56, 48, 40, 34, 28, 24, 20, 18, 16, 14, 12];
 const VALUE_WIDTH_EM = 3;
+const VALUE_HEIGHT_EM = 1.2;
+const CAPTION_WIDTH_EM = 4.2;
+const MAX_QUADRANT_SHARE = 0.85;
+const CLEARANCE_RADII = 1.02;
 /** In a long module the readouts stay within this many radii of the centre. */
 const MAX_OFFSET_RADII = 1.9;
 
@@ -36,21 +41,30 @@ function getCaptionSize(fontSize: number): number {
     return Math.max(10, Math.round(fontSize * 0.34));
 }
 
+/** The largest size at which a figure in a corner, and the caption inside it, stay clear of the dial. */
+function findFontSize(halfWidth: number, halfHeight: number, radius: number): number | undefined {
+    const isClearOfDial = (width: number, height: number): boolean => {
+        return Math.max(width / halfWidth, height / halfHeight) <= MAX_QUADRANT_SHARE
+            && Math.hypot(halfWidth - width, halfHeight - height) > radius * CLEARANCE_RADII;
+    };
+    return FONT_SIZES.find((fontSize) => {
+        const captionSize = getCaptionSize(fontSize);
+        const valueHeight = fontSize * VALUE_HEIGHT_EM;
+        return isClearOfDial(fontSize * VALUE_WIDTH_EM, valueHeight)
+            && isClearOfDial(captionSize * CAPTION_WIDTH_EM, valueHeight + captionSize);
+    });
+}
+
 /** Four figures, as large as the corners around the dial allow. */
 export default function CornerReadouts({ context, geometry: { centre: radius }, marks }: CornerReadoutsProps): ReactElement | null {
     const { colours } = useTheme();
     const halfWidth = Math.min(context.width / 2, radius * MAX_OFFSET_RADII);
     const halfHeight = Math.min(context.height / 2, radius * MAX_OFFSET_RADII);
-    const isClearOfDial = (width: number, height: number): boolean => {
-        return height < halfHeight && width < halfWidth && Math.hypot(halfWidth - width, halfHeight - height) > radius + 2;
-    };
-    const fontSize = FONT_SIZES.find((size) => {
-        const captionSize = getCaptionSize(size);
-        return isClearOfDial(size * VALUE_WIDTH_EM, size * 1.1) && isClearOfDial(captionSize * 4.2, size * 1.25 + captionSize);
-    });
+    const fontSize = findFontSize(halfWidth, halfHeight, radius);
     if (!fontSize) {
         return null;
     }
+    const captionSize = getCaptionSize(fontSize);
 
     return (
         <>
@@ -69,7 +83,10 @@ export default function CornerReadouts({ context, geometry: { centre: radius }, 
                             colourIndex={marks.get(`${name}-over`)}
                             testID={`radar-${name}`}
                         />
-                        <MeterCaption aria-hidden $fontSize={getCaptionSize(fontSize)}>{`${t(`loudness-${name}-short`)} ${unit}`}</MeterCaption>
+                        <Row $gap={captionSize / 3} aria-hidden>
+                            <MeterCaption $fontSize={captionSize} $colour="text">{t(`loudness-${name}-short`)}</MeterCaption>
+                            <MeterCaption $fontSize={captionSize}>{unit}</MeterCaption>
+                        </Row>
                     </Corner>
                 );
             })}

@@ -12,6 +12,7 @@ import type { ModuleContext } from '../../types';
 import { formatPolarPoint, getRadius, getRimTurns, type RadarGeometry } from '../geometry';
 
 const SPOKE_COUNT = 12;
+const MIN_DIAMETER_FOR_LONG_PERIOD = 220;
 
 /** Rings, spokes, the target ring with its value, the target's mark on the rim, and the revolution time. */
 export default function Graticule({ context, geometry }: { context: ModuleContext; geometry: RadarGeometry }): ReactElement {
@@ -48,7 +49,7 @@ export default function Graticule({ context, geometry }: { context: ModuleContex
                 <>
                     <TargetTag x={centre} y={centre - targetRadius} fontSize={fontSize} scale={scale} />
                     <ScaleLabel x={centre} y={diameter - Math.max(rimWidth, fontSize + 2) / 2} fontSize={fontSize}>
-                        {detail === 'full' ? t('radar-period', { period }) : period}
+                        {diameter >= MIN_DIAMETER_FOR_LONG_PERIOD ? t('radar-period', { period }) : period}
                     </ScaleLabel>
                 </>
             )}

@@ -7,15 +7,27 @@ import Layer from '../../shared/Layer';
 import type { Marks } from '../../shared/useMarks';
 import { formatSector, type RadarGeometry } from '../geometry';
 
-const FADE_STEP_COUNT = 48;
-const FADE_STEP_OPACITY = 0.035;
-/** The share of the revolution that is faded, from its oldest end. */
-const FADE_TURNS = 0.8;
+const FADE_LAYER_COUNT = 5;
+const FADE_LAYER_OPACITY = 0.25;
+/** Each layer thins out to nothing over this angle, in this many wedges. */
+const FEATHER_TURNS = 0.17;
+const FEATHER_WEDGE_COUNT = 16;
 
-/**
- * The sweep line and the fade ahead of it. SVG has no conic gradient, so the fade is a stack of faint sectors.
- * They are drawn once and turned by a transform.
- */
+/** SVG has no conic gradient. Strong wedges side by side show seams, so the fade is a few faint, overlapping sectors with soft edges. */
+function listFadeSectors(): Array<{ start: number; end: number; opacity: number }> {
+    const wedgeTurns = FEATHER_TURNS / FEATHER_WEDGE_COUNT;
+    const sectors = [];
+    for (let layer = 0; layer < FADE_LAYER_COUNT; layer++) {
+        sectors.push({ start: 0, end: layer * FEATHER_TURNS, opacity: FADE_LAYER_OPACITY });
+        for (let wedge = 0; wedge < FEATHER_WEDGE_COUNT; wedge++) {
+            const start = layer * FEATHER_TURNS + wedge * wedgeTurns;
+            sectors.push({ start, end: start + wedgeTurns, opacity: FADE_LAYER_OPACITY * (1 - wedge / FEATHER_WEDGE_COUNT) });
+        }
+    }
+    return sectors.filter(({ start, end }) => end > start);
+}
+
+/** The sweep line, and the fade over the oldest history ahead of it. They are drawn once and turned by a transform. */
 export default function Sweep({ geometry, marks }: { geometry: RadarGeometry; marks: Marks }): ReactElement {
     const { colours } = useTheme();
     const { diameter, centre, plotRadius } = geometry;
@@ -25,13 +37,8 @@ export default function Sweep({ geometry, marks }: { geometry: RadarGeometry; ma
     return (
         <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
             <Layer width={diameter} height={diameter}>
-                {Array.from({ length: FADE_STEP_COUNT }, (_value, step) => (
-                    <Path
-                        key={step}
-                        d={formatSector(geometry, FADE_TURNS * (step + 1) / FADE_STEP_COUNT)}
-                        fill={colours.plot}
-                        fillOpacity={FADE_STEP_OPACITY}
-                    />
+                {listFadeSectors().map(({ start, end, opacity }, index) => (
+                    <Path key={index} d={formatSector(geometry, start, end)} fill={colours.plot} fillOpacity={opacity} />
                 ))}
                 <Line x1={centre} x2={centre} y1={centre} y2={centre - plotRadius} stroke={colours.text} strokeWidth={1.5} />
             </Layer>

@@ -12,8 +12,8 @@ import { getLoudnessY, getPeakY, type TimelineGeometry } from '../geometry';
 /** The standard's target and true-peak ceiling, each with its value. */
 function Guides({ context, geometry }: { context: ModuleContext; geometry: TimelineGeometry }): ReactElement {
     const { colours } = useTheme();
-    const { width, standard } = context;
-    const { fontSize, plotLeft, plotWidth, plotHeight, histogramLeft } = geometry;
+    const { standard } = context;
+    const { width, fontSize, plotLeft, plotWidth, plotHeight, histogramLeft } = geometry;
     const scale = createLoudnessScale(context);
     const targetY = getLoudnessY(geometry, scale, scale.targetLufs);
     const ceilingY = getPeakY(geometry, standard.tpCeilingDbtp);

@@ -10,21 +10,21 @@ import { getLoudnessY, type TimelineGeometry } from '../geometry';
 /** What lies under the history: the lanes, the loudness scale and the tolerance band. */
 function Lanes({ context, geometry }: { context: ModuleContext; geometry: TimelineGeometry }): ReactElement {
     const { colours } = useTheme();
-    const { width } = context;
-    const { fontSize, plotLeft, plotWidth, plotHeight, loudnessHeight, peakTop, histogramLeft, histogramWidth } = geometry;
+    const { width, fontSize, plotLeft, plotWidth, plotHeight, loudnessHeight, peakTop, histogramLeft, histogramWidth } = geometry;
     const scale = createLoudnessScale(context);
     const bandTop = getLoudnessY(geometry, scale, scale.targetLufs + scale.toleranceAboveLu);
     const bandHeight = getLoudnessY(geometry, scale, scale.targetLufs - scale.toleranceBelowLu) - bandTop;
+    const unitY = loudnessHeight - fontSize * 0.6;
     const ticks = listLoudnessTicks(scale, loudnessHeight / (fontSize * 1.6), context.detail)
         .map(({ fraction, label }) => ({ y: loudnessHeight * (1 - fraction), label }))
-        .filter(({ y }) => y > fontSize * 1.5 && y < loudnessHeight - fontSize / 2);
+        .filter(({ y }) => y > fontSize / 2 && y < unitY - fontSize * 1.1);
 
     return (
         <Layer width={width} height={plotHeight}>
             <Rect x={plotLeft} width={plotWidth} height={loudnessHeight} rx={4} fill={colours.plot} />
             <Rect x={plotLeft} y={peakTop} width={plotWidth} height={plotHeight - peakTop} rx={4} fill={colours.plot} />
             <Rect x={histogramLeft} width={histogramWidth} height={loudnessHeight} rx={4} fill={colours.plot} />
-            <ScaleLabel x={plotLeft - 4} y={fontSize / 2} anchor="end" fontSize={fontSize - 1}>{scale.unit}</ScaleLabel>
+            <ScaleLabel x={plotLeft - 4} y={unitY} anchor="end" fontSize={fontSize - 1}>{scale.unit}</ScaleLabel>
             {ticks.map(({ y, label }) => (
                 <Fragment key={y}>
                     <Line x1={plotLeft} x2={plotLeft + plotWidth} y1={y} y2={y} stroke={colours.grid} />

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
-import { READING_TIMING } from '../../shared/loudness/readingTiming';
+import useInterpolatedMark from '../../shared/loudness/useInterpolatedMark';
 import type { Marks } from '../../shared/useMarks';
 
 const styles = StyleSheet.create({
@@ -11,8 +11,8 @@ const styles = StyleSheet.create({
 
 function Playhead({ marks }: { marks: Marks }): ReactElement {
     const backgroundColor = useTheme().colours.text;
-    const offset = marks.get('playhead');
-    const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(Number(offset.get()), READING_TIMING) }] }));
+    const offset = useInterpolatedMark(marks, 'playhead');
+    const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
     return <Animated.View testID="playhead" style={[styles.line, { backgroundColor }, offsetStyle]} />;
 }
 

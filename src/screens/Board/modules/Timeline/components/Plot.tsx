@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureDetector, useCompetingGestures, usePanGesture, usePinchGesture } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
+import { Fill } from '@/components/Layout';
 import { t } from '@/localisation';
 import type { TimelineGeometry } from '../geometry';
 import type { ViewportActions } from '../useViewport';
@@ -13,6 +14,7 @@ interface PlotProps {
 
 /** A vertical drag is left to the board, which may scroll. */
 const PAN_ACTIVATION_DISTANCE = 8;
+const PAN_ACTIONS = ['earlier', 'later'] as const;
 
 const Container = styled.View`
     position: absolute;
@@ -23,26 +25,27 @@ const Container = styled.View`
 export default function Plot({ geometry, actions, children }: PropsWithChildren<PlotProps>): ReactElement {
     const { plotLeft, plotWidth, plotHeight } = geometry;
     const pan = usePanGesture({
-        runOnJS: true,
+        disableReanimated: true,
         maxPointers: 1,
         activeOffsetX: [-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE],
         onUpdate: ({ changeX }) => actions.pan(-changeX / plotWidth),
     });
-    const pinch = usePinchGesture({ runOnJS: true, onUpdate: ({ scaleChange }) => actions.magnify(scaleChange) });
+    const pinch = usePinchGesture({ disableReanimated: true, onUpdate: ({ scaleChange }) => actions.magnify(scaleChange) });
     const gesture = useCompetingGestures(pinch, pan);
 
     return (
-        <GestureDetector gesture={gesture} touchAction="pan-y">
-            <Container
-                accessible
-                role="img"
-                aria-label={t('timeline-plot')}
-                accessibilityActions={[{ name: 'earlier', label: t('timeline-earlier') }, { name: 'later', label: t('timeline-later') }]}
-                onAccessibilityAction={({ nativeEvent }) => actions.pan(nativeEvent.actionName === 'later' ? PAN_STEP : -PAN_STEP)}
-                style={{ left: plotLeft, width: plotWidth, height: plotHeight }}
-            >
-                {children}
-            </Container>
-        </GestureDetector>
+        <Container style={{ left: plotLeft, width: plotWidth, height: plotHeight }}>
+            <GestureDetector gesture={gesture} touchAction="pan-y">
+                <Fill
+                    accessible
+                    role="img"
+                    aria-label={t('timeline-plot')}
+                    accessibilityActions={PAN_ACTIONS.map((name) => ({ name, label: t(`timeline-${name}`) }))}
+                    onAccessibilityAction={({ nativeEvent }) => actions.pan(nativeEvent.actionName === 'later' ? PAN_STEP : -PAN_STEP)}
+                >
+                    {children}
+                </Fill>
+            </GestureDetector>
+        </Container>
     );
 }

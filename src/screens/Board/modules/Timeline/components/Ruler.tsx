@@ -15,20 +15,20 @@ interface RulerProps {
     clock: TimecodeClock;
 }
 
-const TICK_SPACING_EM = 6;
+const TICK_SPACING_EM = 7;
 const TICK_LENGTH = 4;
 
 export default function Ruler({ geometry, projection, viewport, clock }: RulerProps): ReactElement {
     const { colours } = useTheme();
-    const { fontSize, plotLeft, plotWidth, plotHeight, histogramLeft, histogramWidth, rulerHeight } = geometry;
+    const { width, fontSize, plotLeft, plotWidth, plotHeight, rulerHeight } = geometry;
     return (
-        <Layer y={plotHeight} width={histogramLeft + histogramWidth} height={rulerHeight}>
+        <Layer y={plotHeight} width={width} height={rulerHeight}>
             {listRulerTicks(viewport, clock, plotWidth / (fontSize * TICK_SPACING_EM)).map(({ record, label }) => {
                 const x = plotLeft + getRecordX(projection, record);
                 return (
                     <Fragment key={record}>
                         <Line x1={x} x2={x} y1={plotHeight} y2={plotHeight + TICK_LENGTH} stroke={colours.gridStrong} />
-                        <ScaleLabel x={x} y={plotHeight + (rulerHeight + TICK_LENGTH) / 2} fontSize={fontSize}>{label}</ScaleLabel>
+                        <ScaleLabel x={x} y={plotHeight + TICK_LENGTH + fontSize * 0.7} fontSize={fontSize}>{label}</ScaleLabel>
                     </Fragment>
                 );
             })}
