@@ -17,13 +17,13 @@ export interface Correlation {
 
 /** The correlation of two signals over a sliding 400 ms. The window is summed afresh each time, so no rounding error builds up. */
 export class CorrelationWindow {
-    private readonly intervals = Array.from({ length: WINDOW_INTERVAL_COUNT }, () => ({ leftPower: 0, rightPower: 0, product: 0 }));
+    private readonly intervals = Array.from({ length: WINDOW_INTERVAL_COUNT }, () => ({ leftPower: 0, rightPower: 0, covariance: 0 }));
     private readonly recentValues = new Array<number>(MINIMUM_HOLD_INTERVAL_COUNT).fill(Infinity);
     private intervalCount = 0;
 
-    /** Takes one interval's means of left², right² and left × right. Returns null while either side is silent. */
-    addInterval(leftPower: number, rightPower: number, product: number): Correlation | null {
-        this.intervals[this.intervalCount % WINDOW_INTERVAL_COUNT] = { leftPower, rightPower, product };
+    /** Takes one interval's two variances and its covariance. Returns null while either side is silent. */
+    addInterval(leftPower: number, rightPower: number, covariance: number): Correlation | null {
+        this.intervals[this.intervalCount % WINDOW_INTERVAL_COUNT] = { leftPower, rightPower, covariance };
         const value = this.computeValue();
         this.recentValues[this.intervalCount % MINIMUM_HOLD_INTERVAL_COUNT] = value ?? Infinity;
         this.intervalCount++;
@@ -33,20 +33,20 @@ export class CorrelationWindow {
     private computeValue(): number | null {
         let leftSum = 0;
         let rightSum = 0;
-        let productSum = 0;
+        let covarianceSum = 0;
         let leftActiveCount = 0;
         let rightActiveCount = 0;
         for (let index = 0; index < WINDOW_INTERVAL_COUNT; index++) {
-            const { leftPower, rightPower, product } = this.intervals[index];
+            const { leftPower, rightPower, covariance } = this.intervals[index];
             leftSum += leftPower;
             rightSum += rightPower;
-            productSum += product;
+            covarianceSum += covariance;
             leftActiveCount += leftPower > SILENCE_POWER ? 1 : 0;
             rightActiveCount += rightPower > SILENCE_POWER ? 1 : 0;
         }
         if (leftActiveCount < REQUIRED_ACTIVE_INTERVAL_COUNT || rightActiveCount < REQUIRED_ACTIVE_INTERVAL_COUNT) {
             return null;
         }
-        return productSum / Math.sqrt(leftSum * rightSum);
+        return covarianceSum / Math.sqrt(leftSum * rightSum);
     }
 }

@@ -1,5 +1,5 @@
 import type { Kernels } from '@/dsp/kernelInterface';
-import { SUM_LEFT_SQUARED, SUM_PRODUCT, SUM_RIGHT_SQUARED, SUM_STRIDE } from '@/dsp/kernels/spatial/constants';
+import { SUM_LEFT, SUM_LEFT_SQUARED, SUM_PRODUCT, SUM_RIGHT, SUM_RIGHT_SQUARED, SUM_STRIDE } from '@/dsp/kernels/spatial/constants';
 import { type Correlation, CORRELATION_INTERVAL_MS, CorrelationWindow } from '@/dsp/spatial/CorrelationWindow';
 import type { Source } from '@/stream/session';
 import type { Analysis, AnalysisDefinition } from '../Analysis';
@@ -32,11 +32,17 @@ function createCorrelationAnalysis(pairCount: number, kernels: Kernels, sumBlock
             summedSampleCount += sampleCount;
         },
         read() {
-            const correlations = windows.map((window, pair) => window.addInterval(
-                sums[pair * SUM_STRIDE + SUM_LEFT_SQUARED] / summedSampleCount,
-                sums[pair * SUM_STRIDE + SUM_RIGHT_SQUARED] / summedSampleCount,
-                sums[pair * SUM_STRIDE + SUM_PRODUCT] / summedSampleCount,
-            ));
+            const correlations = windows.map((window, pair) => {
+                // The means are taken out, so that a DC offset is not mistaken for correlated sound.
+                const start = pair * SUM_STRIDE;
+                const leftMean = sums[start + SUM_LEFT] / summedSampleCount;
+                const rightMean = sums[start + SUM_RIGHT] / summedSampleCount;
+                return window.addInterval(
+                    sums[start + SUM_LEFT_SQUARED] / summedSampleCount - leftMean * leftMean,
+                    sums[start + SUM_RIGHT_SQUARED] / summedSampleCount - rightMean * rightMean,
+                    sums[start + SUM_PRODUCT] / summedSampleCount - leftMean * rightMean,
+                );
+            });
             sums.fill(0);
             summedSampleCount = 0;
             timeMs += CORRELATION_INTERVAL_MS;

@@ -17,8 +17,10 @@ export const PARTICLE_STRIDE: i32 = 5;
 export const FIELD_PARTICLE_COUNT: i32 = 96;
 export const HEIGHT_PARTICLE_COUNT: i32 = 32;
 
-/** Offsets of the three sums that a correlation is computed from. */
+/** Offsets of the sums that a correlation is computed from. */
 export const SUM_LEFT_SQUARED: i32 = 0;
 export const SUM_RIGHT_SQUARED: i32 = 1;
 export const SUM_PRODUCT: i32 = 2;
-export const SUM_STRIDE: i32 = 3;
+export const SUM_LEFT: i32 = 3;
+export const SUM_RIGHT: i32 = 4;
+export const SUM_STRIDE: i32 = 5;

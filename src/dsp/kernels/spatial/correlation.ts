@@ -1,7 +1,7 @@
 import { channelFlags, pcm } from '../frame';
 import { CHANNEL_SILENT, MAX_CHANNELS, MAX_FRAME_SAMPLES, MAX_SOURCES, PCM_STRIDE } from '../limits';
 import { mixedLeft, mixedRight, StereoMixer } from '../listen/StereoMixer';
-import { SUM_LEFT_SQUARED, SUM_PRODUCT, SUM_RIGHT_SQUARED, SUM_STRIDE } from './constants';
+import { SUM_LEFT, SUM_LEFT_SQUARED, SUM_PRODUCT, SUM_RIGHT, SUM_RIGHT_SQUARED, SUM_STRIDE } from './constants';
 
 /** One for each source of a session, and one more for a module's input. */
 const MAX_PAIR_COUNT: i32 = MAX_SOURCES + 1;
@@ -21,16 +21,22 @@ function writeSums(pair: i32, samples: Float32Array, leftStart: i32, rightStart:
     let leftSquared: f64 = 0;
     let rightSquared: f64 = 0;
     let product: f64 = 0;
+    let leftSum: f64 = 0;
+    let rightSum: f64 = 0;
     for (let index: i32 = 0; index < sampleCount; index++) {
         const left: f64 = samples[leftStart + index];
         const right: f64 = samples[rightStart + index];
         leftSquared += left * left;
         rightSquared += right * right;
         product += left * right;
+        leftSum += left;
+        rightSum += right;
     }
     correlationSumsOutput[pair * SUM_STRIDE + SUM_LEFT_SQUARED] = leftSquared;
     correlationSumsOutput[pair * SUM_STRIDE + SUM_RIGHT_SQUARED] = rightSquared;
     correlationSumsOutput[pair * SUM_STRIDE + SUM_PRODUCT] = product;
+    correlationSumsOutput[pair * SUM_STRIDE + SUM_LEFT] = leftSum;
+    correlationSumsOutput[pair * SUM_STRIDE + SUM_RIGHT] = rightSum;
 }
 
 function isChannelSilent(channel: i32): boolean {

@@ -69,7 +69,7 @@ export function layOutCeiling(context: ModuleContext): CeilingLayout {
     const origin = { x: panel.x + panel.width / 2, y: panel.y + panel.height / 2 };
     const horizontalScale = (panel.width - tileWidth) / 2 / SPEAKER_OFFSET;
     const verticalScale = (panel.height - tileHeight) / 2 / SPEAKER_OFFSET;
-    const radius = Math.min(Math.sqrt(panel.width * panel.height / Math.PI), panel.width, panel.height);
+    const radius = Math.min(Math.sqrt(panel.width * panel.height) * 0.42, panel.width, panel.height);
     const glyphSize = getGlyphMetrics(context).glyphSize * 1.4;
 
     const tiles = speakers.map((speaker): Tile => {

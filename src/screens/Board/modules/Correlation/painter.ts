@@ -52,14 +52,18 @@ function paintBars(rows: readonly RowLayout[], correlations: CorrelationReading[
 
 function defineAnalysis(context: ModuleContext): AnalysisDefinition<CorrelationReading> {
     if (context.settings.correlationRows === 'groups') {
-        return defineDownmixCorrelation(getDownmixRows(context).map(({ sources }) => sources));
+        return defineDownmixCorrelation(getDownmixRows(context.source, context.sources).map(({ sources }) => sources));
     }
     const pairs = findSpeakerPairs(context.source.speakers);
     return definePairCorrelation(pairs.map(({ leftChannel, rightChannel }) => [leftChannel, rightChannel]));
 }
 
 export const startPainter: StartPainter = (context, setMark) => {
-    const { rows } = layOutCorrelation(context, getRows(context).length);
+    const rowCount = getRows(context).length;
+    if (rowCount === 0) {
+        return () => {};
+    }
+    const { rows } = layOutCorrelation(context, rowCount);
     const figureMarks = rows.map((_row, index) => getFigureMark(index));
     const isFigureDue = createFigureThrottle();
 

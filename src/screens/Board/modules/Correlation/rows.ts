@@ -1,17 +1,17 @@
-import type { DisplayedSource } from '@/store/stems/types';
+import type { Source } from '@/stream/session';
 import { findSpeakerPairs, type SpeakerPair } from '@/stream/speakerPairs';
 import type { ModuleContext } from '../types';
 
 /** Sources that are summed and downmixed to stereo: the stems of `group`, or one source when `group` is empty. */
 export interface DownmixRow {
     group: string;
-    sources: DisplayedSource[];
+    sources: Source[];
 }
 
 export type CorrelationRow = SpeakerPair | DownmixRow;
 
 /** The module's input, then each stem group. A stem in no group has a row of its own. */
-export function getDownmixRows({ source: input, sources }: ModuleContext): DownmixRow[] {
+export function getDownmixRows(input: Source, sources: readonly Source[]): DownmixRow[] {
     const rows: DownmixRow[] = [{ group: '', sources: [input] }];
     for (const stem of sources.filter(({ role }) => role === 'stem')) {
         const groupRow = rows.find(({ group }) => group !== '' && group === stem.group);
@@ -24,6 +24,6 @@ export function getDownmixRows({ source: input, sources }: ModuleContext): Downm
     return rows;
 }
 
-export function getRows(context: ModuleContext): CorrelationRow[] {
-    return context.settings.correlationRows === 'groups' ? getDownmixRows(context) : findSpeakerPairs(context.source.speakers);
+export function getRows({ settings, source, sources }: ModuleContext): CorrelationRow[] {
+    return settings.correlationRows === 'groups' ? getDownmixRows(source, sources) : findSpeakerPairs(source.speakers);
 }

@@ -14,8 +14,9 @@ import { startPainter } from './painter';
 import RoomScene from './RoomScene';
 
 const DEGREES_PER_POINT = 0.5;
-/** A drag turns the room once it has moved this far sideways. One that starts vertically scrolls the board. */
-const ACTIVATION_DISTANCE = 6;
+const HORIZONTAL_ACTIVATION_DISTANCE = 6;
+/** More than a scroll view needs, so that a vertical drag scrolls the board wherever it can scroll. */
+const VERTICAL_ACTIVATION_DISTANCE = 24;
 const ACCESSIBILITY_STEP_DEGREES = 30;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -33,7 +34,8 @@ export default function SpatialView({ context }: ModuleViewProps): ReactElement 
 
     const pan = usePanGesture({
         runOnJS: true,
-        activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+        activeOffsetX: [-HORIZONTAL_ACTIVATION_DISTANCE, HORIZONTAL_ACTIVATION_DISTANCE],
+        activeOffsetY: [-VERTICAL_ACTIVATION_DISTANCE, VERTICAL_ACTIVATION_DISTANCE],
         onUpdate: ({ changeX, changeY }) => {
             setOrientation((current) => turnCamera(current, changeX * DEGREES_PER_POINT, changeY * DEGREES_PER_POINT));
         },

@@ -2,7 +2,7 @@ import { type FieldSnapshot, SNAPSHOT_COUNT, soundFieldAnalysis } from '@/meteri
 import { createFigureThrottle, NO_READING } from '../shared/figures';
 import { formatPoint } from '../shared/pathData';
 import { createLampPainter } from '../shared/room/lampPainter';
-import { getBrightness, getLevelFraction } from '../shared/room/levelScale';
+import { getBrightness, isOnScale } from '../shared/room/levelScale';
 import { memoiseBySnapshot } from '../shared/room/memoiseBySnapshot';
 import { formatDisc } from '../shared/room/shapes';
 import type { SetMark, StartPainter } from '../types';
@@ -49,7 +49,7 @@ export const startPainter: StartPainter<Orientation> = (context, setMark, orient
     const room = layOutRoom(context, orientation);
     const paintLamps = createLampPainter(room.glyphs, settings, setMark);
     const isFigureDue = createFigureThrottle();
-    const hasSignal = ({ totalPower }: FieldSnapshot): boolean => getLevelFraction(totalPower, settings) > 0;
+    const hasSignal = ({ totalPower }: FieldSnapshot): boolean => isOnScale(totalPower, settings);
     const formatTrailPoint = memoiseBySnapshot((snapshot) => {
         const { x, y } = room.camera.project(snapshot.energyVector);
         return hasSignal(snapshot) ? formatPoint(x, y) : '';

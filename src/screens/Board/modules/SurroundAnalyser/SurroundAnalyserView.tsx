@@ -11,8 +11,8 @@ import useMarks from '../shared/useMarks';
 import type { ModuleViewProps } from '../types';
 import { createBezelSegments } from './bezel';
 import EnergyPolygons from './EnergyPolygons';
-import { layOutAnalyser } from './geometry';
-import LayoutLines from './LayoutLines';
+import { formatGrid, layOutAnalyser } from './geometry';
+import InnerLabels from './InnerLabels';
 import { startPainter } from './painter';
 
 export default function SurroundAnalyserView({ context }: ModuleViewProps): ReactElement {
@@ -22,6 +22,7 @@ export default function SurroundAnalyserView({ context }: ModuleViewProps): Reac
     const { centre, unitRadius, bounds, fontSize } = layout;
     const { lines, glyphs, phase } = context.settings.partAlpha;
     const colour = palette[context.settings.colourIdx];
+    const grid = formatGrid(context, layout);
     const bezelTrack = createBezelSegments(layout).map((segment) => segment.formatInPhase(1)).join('');
 
     const legendItems = [
@@ -34,7 +35,9 @@ export default function SurroundAnalyserView({ context }: ModuleViewProps): Reac
         <>
             <Layer width={context.width} height={context.height}>
                 <Circle cx={centre.x} cy={centre.y} r={unitRadius} fill={colours.plot} />
-                {lines !== 'hidden' && <G testID="lines" opacity={lines}><LayoutLines context={context} layout={layout} /></G>}
+                {lines !== 'hidden' && (
+                    <Path testID="lines" d={grid} fill="none" stroke={colours.gridStrong} strokeOpacity={0.65} opacity={lines} />
+                )}
                 {phase !== 'hidden' && bezelTrack !== '' && <Path testID="phase" d={bezelTrack} fill={colours.grid} opacity={phase} />}
                 {glyphs !== 'hidden' && <G testID="glyphs" opacity={glyphs}><SpeakerGlyphs glyphs={layout.glyphs} fontSize={fontSize} /></G>}
             </Layer>
@@ -48,6 +51,9 @@ export default function SurroundAnalyserView({ context }: ModuleViewProps): Reac
                 )}
                 {glyphs !== 'hidden' && <SpeakerLamps marks={marks} colour={colour} opacity={glyphs} />}
                 <EnergyPolygons marks={marks} layout={layout} colour={colour} />
+            </Layer>
+            <Layer {...bounds}>
+                <InnerLabels context={context} layout={layout} />
             </Layer>
             {layout.legend && <Legend placement={layout.legend} items={legendItems} />}
         </>

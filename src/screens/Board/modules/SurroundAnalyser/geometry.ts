@@ -1,13 +1,16 @@
 import { type DirectionalSpeaker, getDirectionalSpeakers } from '@/dsp/spatial/directions';
 import { clamp } from '@/utility/clamp';
 import { getRoundLevels } from '../shared/plot';
+import type { Glyph, Label } from '../shared/room/glyphs';
 import { getPolarPoint, layOutPlanView, type PlanView } from '../shared/room/planView';
-import { formatPolyline } from '../shared/room/shapes';
+import { formatCircle, formatPolyline } from '../shared/room/shapes';
 import type { ModuleContext } from '../types';
 
 export interface AnalyserLayout extends PlanView {
     earLevelSpeakers: DirectionalSpeaker[];
     heightSpeakers: DirectionalSpeaker[];
+    /** Kept apart from their glyphs, because they are drawn over the polygons. */
+    heightLabels: Label[];
     /** The bezel runs from here to `wallRadius`. */
     bezelInnerRadius: number;
 }
@@ -22,10 +25,14 @@ function getBezelWidth(wallRadius: number): number {
 export function layOutAnalyser(context: ModuleContext): AnalyserLayout {
     const view = layOutPlanView(context, (wallRadius) => wallRadius - Math.round(getBezelWidth(wallRadius) * 1.5));
     const speakers = getDirectionalSpeakers(context.source.speakers);
+    const heightSpeakers = speakers.filter(({ isHeight }) => isHeight);
+    const isHeightGlyph = ({ channels }: Glyph): boolean => heightSpeakers.some(({ channel }) => channels.includes(channel));
     return {
         ...view,
+        glyphs: view.glyphs.map((glyph) => (isHeightGlyph(glyph) ? { ...glyph, label: null } : glyph)),
+        heightLabels: view.glyphs.filter(isHeightGlyph).flatMap(({ label }) => label ?? []),
         earLevelSpeakers: speakers.filter(({ isHeight }) => !isHeight),
-        heightSpeakers: speakers.filter(({ isHeight }) => isHeight),
+        heightSpeakers,
         bezelInnerRadius: view.wallRadius - getBezelWidth(view.wallRadius),
     };
 }
@@ -40,7 +47,10 @@ export function getLevelRings({ settings }: ModuleContext, { unitRadius }: Analy
         .filter(({ radius }) => radius > MIN_RING_SPACING / 2 && radius < unitRadius - MIN_RING_SPACING / 2);
 }
 
-/** A line from the listener to each ear-level speaker. */
-export function formatSpokes({ centre, unitRadius, earLevelSpeakers }: AnalyserLayout): string {
-    return earLevelSpeakers.map(({ azimuth }) => formatPolyline([centre, getPolarPoint(centre, unitRadius, azimuth)])).join('');
+/** The level rings, and a line from the listener to each ear-level speaker. */
+export function formatGrid(context: ModuleContext, layout: AnalyserLayout): string {
+    const { centre, unitRadius, earLevelSpeakers } = layout;
+    const rings = getLevelRings(context, layout).map(({ radius }) => formatCircle(centre, radius));
+    const spokes = earLevelSpeakers.map(({ azimuth }) => formatPolyline([centre, getPolarPoint(centre, unitRadius, azimuth)]));
+    return [...rings, formatCircle(centre, unitRadius), ...spokes].join('');
 }

@@ -2,7 +2,7 @@ import { definePairCorrelation } from '@/metering/spatial/correlation';
 import { soundFieldAnalysis } from '@/metering/spatial/soundField';
 import { combineUnsubscribes, type Unsubscribe } from '@/utility/Emitter';
 import { createLampPainter } from '../shared/room/lampPainter';
-import { getLevelFraction } from '../shared/room/levelScale';
+import { getLevelFraction, isOnScale } from '../shared/room/levelScale';
 import { projectFromAbove } from '../shared/room/planView';
 import { formatDisc } from '../shared/room/shapes';
 import type { ModuleContext, SetMark, StartPainter } from '../types';
@@ -26,7 +26,7 @@ function startFieldPainter(context: ModuleContext, layout: AnalyserLayout, setMa
         setMark('height-polygon', formatHeightPolygon(channelRadii));
 
         const { totalPower, energyVector } = snapshots[0];
-        const hasSignal = getLevelFraction(totalPower, settings) > 0;
+        const hasSignal = isOnScale(totalPower, settings);
         setMark('centroid', hasSignal ? formatDisc(projectFromAbove(centre, unitRadius, energyVector), centroidRadius) : '');
     });
 }

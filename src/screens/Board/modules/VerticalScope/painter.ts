@@ -11,7 +11,7 @@ export const startPainter: StartPainter = (context, setMark) => {
         horizontalScale,
         verticalScale,
         verticalAxis: 'z',
-        radius: Math.sqrt(horizontalScale * verticalScale),
+        radius: 0.8 * Math.sqrt(horizontalScale * verticalScale),
         particleSet: 'particles',
     }, createDomeGlyphs(context, dome));
 };

@@ -1,4 +1,4 @@
-import { type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
@@ -22,9 +22,22 @@ const BITMAP_SIZE = 128;
 
 const styles = StyleSheet.create({ glow: { position: 'absolute', pointerEvents: 'none' } });
 
+const Light = memo(({ colour }: { colour: string }): ReactElement => {
+    const gradientId = useId();
+    return (
+        <Svg width={BITMAP_SIZE} height={BITMAP_SIZE}>
+            <Defs>
+                <RadialGradient id={gradientId}>
+                    {FALLOFF.map(([offset, opacity]) => <Stop key={offset} offset={offset} stopColor={colour} stopOpacity={opacity} />)}
+                </RadialGradient>
+            </Defs>
+            <Rect width={BITMAP_SIZE} height={BITMAP_SIZE} fill={`url(#${gradientId})`} />
+        </Svg>
+    );
+});
+
 /** A pool of light. It is drawn once, and only its View's opacity and scale change, which costs a tablet no redraw. */
 export default function Glow({ marks, name, centre, diameter, colour }: GlowProps): ReactElement {
-    const gradientId = useId();
     const brightness = marks.get(name);
     const animatedStyle = useAnimatedStyle(() => {
         const opacity = Number(brightness.get());
@@ -33,14 +46,7 @@ export default function Glow({ marks, name, centre, diameter, colour }: GlowProp
     const position = { left: centre.x - BITMAP_SIZE / 2, top: centre.y - BITMAP_SIZE / 2 };
     return (
         <Animated.View aria-hidden testID={name} style={[styles.glow, position, animatedStyle]}>
-            <Svg width={BITMAP_SIZE} height={BITMAP_SIZE}>
-                <Defs>
-                    <RadialGradient id={gradientId}>
-                        {FALLOFF.map(([offset, opacity]) => <Stop key={offset} offset={offset} stopColor={colour} stopOpacity={opacity} />)}
-                    </RadialGradient>
-                </Defs>
-                <Rect width={BITMAP_SIZE} height={BITMAP_SIZE} fill={`url(#${gradientId})`} />
-            </Svg>
+            <Light colour={colour} />
         </Animated.View>
     );
 }

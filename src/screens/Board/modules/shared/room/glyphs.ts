@@ -3,7 +3,7 @@ import { clamp } from '@/utility/clamp';
 import type { ModuleContext } from '../../types';
 import { formatPolygon, formatRing, formatRoundedRectangle, type Point } from './shapes';
 
-interface Label extends Point {
+export interface Label extends Point {
     text: string;
 }
 

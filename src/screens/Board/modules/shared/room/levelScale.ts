@@ -16,6 +16,10 @@ export function getLevelFraction(power: number, { scaleMinDb, scaleMaxDb }: Leve
     return clamp((powerToDb(power) - scaleMinDb) / (scaleMaxDb - scaleMinDb), 0, 1);
 }
 
+export function isOnScale(power: number, scale: LevelScale): boolean {
+    return powerToDb(power) > scale.scaleMinDb;
+}
+
 /** How brightly a speaker is lit, from 0 to 1. Squaring makes loud speakers stand out, and the steps spare invisible updates. */
 export function getBrightness(power: number, scale: LevelScale): number {
     return Math.ceil(getLevelFraction(power, scale) ** 2 * BRIGHTNESS_STEP_COUNT) / BRIGHTNESS_STEP_COUNT;

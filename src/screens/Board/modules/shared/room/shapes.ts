@@ -7,7 +7,7 @@ export interface Point {
     y: number;
 }
 
-const CURVE_STEP_DEGREES = 3;
+const CURVE_STEP_DEGREES = 4;
 
 /** For shapes that are built once. Rounding to a pixel would make a curve or a small glyph uneven. */
 export function formatPrecisePoint({ x, y }: Point): string {
