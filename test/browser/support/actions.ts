@@ -12,6 +12,12 @@ export async function runDemo(page: Page) {
     await page.getByTestId('demo-badge').waitFor();
 }
 
+/** Recalls a layout, which opens the board. */
+export async function recallLayout(page: Page, name: string) {
+    await openTab(page, 'Layouts');
+    await page.getByRole('button', { name: `Recall ${name}`, exact: true }).click();
+}
+
 /** Runs `assertion` until it stops throwing. After `timeoutMs` its last error is thrown. */
 export async function retryAssertion(assertion: () => unknown, timeoutMs = 30000) {
     const deadline = Date.now() + timeoutMs;
