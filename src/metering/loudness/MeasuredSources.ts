@@ -67,7 +67,7 @@ export class MeasuredSources {
     }
 
     release(): void {
-        this.meters.forEach((meter) => meter.release());
+        this.sourcesByKey.forEach(({ meter }) => meter?.release());
         this.sourcesByKey.clear();
         this.all = [];
         this.meters = [];

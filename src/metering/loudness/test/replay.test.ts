@@ -65,7 +65,7 @@ describe('the latest pass wins', () => {
         expect(fixture.getFigures().maxM).toBeCloseTo(-23, 1);
     });
 
-    test('a jump between opposite crests of a 25 Hz tone moves M by under 0.2 LU, where a plain splice adds over 1', () => {
+    test('a jump between opposite crests of a 25 Hz tone moves M by under 0.2 LU, where a plain splice adds 1 LU', () => {
         const signals = { master: { L: createTone(25, -2) } };
         fixture.play(signals, 0, 1.03);
         const expected = fixture.getReading().momentary;
@@ -130,6 +130,7 @@ test('after any loops, locates and punch-ins, the figures are those of one strai
         playRange(straight, 0, SAMPLE_COUNT);
 
         const [actual, expected] = [edited.getFigures(), straight.getFigures()];
+        [edited, straight].forEach(({ loudness }) => loudness.release());
         expectWithin(actual.lra, expected.lra, 0.2);
         for (const figure of ['integrated', 'truePeak', 'maxM', 'maxS']) {
             expectWithin(actual[figure], expected[figure], 0.1);
