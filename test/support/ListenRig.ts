@@ -87,6 +87,7 @@ export class ListenRig {
         };
         const fromSeconds = this.fromSeconds + lostSampleCount / this.session.sampleRate;
         this.fromSeconds = fromSeconds + seconds;
-        playSignals({ processFrame }, this.session, signals, { fromSeconds, toSeconds: this.fromSeconds, frameSampleCount, lostSampleCount });
+        const options = { fromSeconds, toSeconds: this.fromSeconds, frameSampleCount, lostSampleCount };
+        playSignals({ processFrame }, this.session, signals, options);
     }
 }

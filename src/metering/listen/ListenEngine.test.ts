@@ -103,7 +103,7 @@ describe('timing', () => {
     test.each([0.999, 1.001])('the delay holds steady with an output clock at %f times the sender\'s', (clockRatio) => {
         const rig = new ListenRig(STEREO);
         rig.player.clockRatio = clockRatio;
-        rig.play({}, 15);
+        rig.play({}, 25);
         const settledSeconds = rig.player.queuedSeconds;
 
         rig.play({}, 5);

@@ -159,3 +159,14 @@ test('a channel flagged as silent gives the same levels as one that carries zero
     const errors = playWithPause({}).map((levelDb, band) => Math.abs(dbToAmplitude(levelDb) - dbToAmplitude(expected[band])));
     expect(Math.max(...errors)).toBeLessThan(1e-6);
 });
+
+test('a new analysis shows nothing of the one that held its kernel before', () => {
+    const engine = new MeterEngine(kernels);
+    engine.subscribe('master', SPECTRUM, () => undefined);
+    playSignals(engine, createSession([{ format: 'mono' }]), { master: { M: createTone(50, 0) } }, { toSeconds: 0.513 });
+    engine.release();
+
+    const { peaksDb } = startSpectrum()({ M: () => 0 }, 0.4);
+
+    expect(Math.max(...peaksDb)).toBe(SPECTRUM_FLOOR_DB);
+});

@@ -1,7 +1,7 @@
 import { MAX_SOURCE_CHANNELS } from '../limits';
 import { mixedLeft, mixedRight, StereoMixer } from '../listen/StereoMixer';
 import { VECTORSCOPE_RADIUS } from './constants';
-import { MOVE_TO, RELATIVE_HORIZONTAL_LINE_TO, writeCharacter, writeCommand, writeInteger } from './pathText';
+import { DECIMAL_POINT, MOVE_TO, RELATIVE_HORIZONTAL_LINE_TO, writeCharacter, writeCommand, writeInteger } from './pathText';
 import { StereoEnergy } from './StereoEnergy';
 
 const DOTS_PER_INTERVAL: i32 = 400;
@@ -19,6 +19,12 @@ const SILENCE_AMPLITUDE: f64 = 1e-6;
 /** Catmull-Rom interpolation at `fraction` of the way from `b` to `c`. */
 function interpolate(a: f64, b: f64, c: f64, d: f64, fraction: f64): f64 {
     return b + 0.5 * fraction * (c - a + fraction * (2 * a - 5 * b + 4 * c - d + fraction * (3 * (b - c) + d - a)));
+}
+
+/** A line a tenth of a unit long, which a round line cap turns into a dot. */
+function writeDot(offset: i32, x: i32, y: i32): i32 {
+    const end: i32 = writeCharacter(writeCommand(offset, MOVE_TO, x, y), RELATIVE_HORIZONTAL_LINE_TO);
+    return writeInteger(writeCharacter(end, DECIMAL_POINT), 1);
 }
 
 /**
@@ -87,7 +93,7 @@ export class Vectorscope {
         history[5] = side2;
     }
 
-    /** Ends an interval, writes its dots to `pathTextOutput` as lines one unit long, and returns the text's length. */
+    /** Ends an interval, writes its dots to `pathTextOutput`, and returns the text's length. */
     read(): i32 {
         this.energy.read();
         const peak: f64 = Math.sqrt(this.intervalPeakPower);
@@ -102,8 +108,7 @@ export class Vectorscope {
         for (let dot: i32 = 0; dot < dotCount; dot++) {
             const x: i32 = Math.floor(0.5 + scale * this.dotSides[dot]) as i32;
             const y: i32 = Math.floor(0.5 - scale * this.dotMids[dot]) as i32;
-            length = writeCommand(length, MOVE_TO, x, y);
-            length = writeInteger(writeCharacter(length, RELATIVE_HORIZONTAL_LINE_TO), 1);
+            length = writeDot(length, x, y);
         }
         return length;
     }

@@ -4,6 +4,7 @@ export const MOVE_TO: i32 = 0x4d;
 export const RELATIVE_LINE_TO: i32 = 0x6c;
 export const RELATIVE_HORIZONTAL_LINE_TO: i32 = 0x68;
 export const CLOSE_PATH: i32 = 0x7a;
+export const DECIMAL_POINT: i32 = 0x2e;
 
 const SPACE: i32 = 0x20;
 const MINUS: i32 = 0x2d;

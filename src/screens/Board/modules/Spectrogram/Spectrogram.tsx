@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { clamp, Easing, useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 import styled from 'styled-components/native';
+import { createLayerHint } from '../shared/createLayerHint';
 import useMarks from '../shared/useMarks';
 import type { ModuleViewProps } from '../types';
 import { COLUMNS_PER_DRAW, COLUMNS_PER_SECOND, getSpectrogramGeometry, TILE_COLUMNS, TILE_SLOT_COUNT } from './geometry';
@@ -24,8 +25,7 @@ const Viewport = styled.View`
 `;
 
 const styles = StyleSheet.create({
-    // A browser repaints a transformed element unless it is told to expect the change.
-    strip: { position: 'absolute', height: '100%', ...Platform.select({ web: { willChange: 'transform' } }) },
+    strip: { position: 'absolute', height: '100%', ...createLayerHint('transform') },
 });
 
 export default function Spectrogram({ context }: ModuleViewProps): ReactElement | null {

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import { VECTORSCOPE_RADIUS, VECTORSCOPE_TRACE_COUNT } from '@/dsp/kernels/spectral/constants';
 import { clamp } from '@/utility/clamp';
+import { createLayerHint } from '../shared/createLayerHint';
 import LivePath from '../shared/LivePath';
 import type { Marks } from '../shared/useMarks';
 import { TRACE_NAMES } from './painter';
@@ -19,6 +20,10 @@ const VIEW_BOX = [-VECTORSCOPE_RADIUS, -VECTORSCOPE_RADIUS, 2 * VECTORSCOPE_RADI
 /** The share of its opacity that a trace keeps from one reading to the next. */
 const PERSISTENCE = 0.76;
 
+const styles = StyleSheet.create({
+    trace: { position: 'absolute', ...createLayerHint('opacity') },
+});
+
 /** The dots of one reading. They are drawn once, and then fade by the opacity of their View. */
 export default function Trace({ marks, slot, radius, colour }: TraceProps): ReactElement {
     const newestSlot = marks.get('newest-trace');
@@ -29,7 +34,7 @@ export default function Trace({ marks, slot, radius, colour }: TraceProps): Reac
     const dotSize = clamp(Math.sqrt(radius) / 7, 1, 3);
 
     return (
-        <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+        <Animated.View style={[styles.trace, fadeStyle]}>
             <Svg width={2 * radius} height={2 * radius} viewBox={VIEW_BOX}>
                 <LivePath
                     marks={marks}

@@ -25,10 +25,16 @@ function formatBalance(balanceDb: number): string {
 /** Marks: the paths TRACE_NAMES, `newest-trace` (an index into them), and the texts `gain`, `balance` and `width`. */
 export const startPainter: StartPainter = ({ source, settings, subscribe }, setMark) => {
     const isFigureDue = createFigureThrottle();
+    let drawnTraces: readonly string[] = [];
 
     return subscribe(source.id, defineVectorscope(settings.vectorscopePair), ({ index, traces, gainDb, balanceDb, widthDb }) => {
         const hasSignal = traces.some((trace) => trace !== '');
-        traces.forEach((trace, slot) => setMark(TRACE_NAMES[slot], trace));
+        traces.forEach((trace, slot) => {
+            if (trace !== drawnTraces[slot]) {
+                setMark(TRACE_NAMES[slot], trace);
+            }
+        });
+        drawnTraces = traces;
         setMark('newest-trace', hasSignal ? index % VECTORSCOPE_TRACE_COUNT : 0);
         if (isFigureDue(index * VECTORSCOPE_INTERVAL_MS)) {
             setMark('gain', hasSignal ? `${formatSignedNumber(Math.round(gainDb))} dB` : NO_READING);
