@@ -9,7 +9,7 @@ export const SPARSE_DIALOGUE_PERCENT = 15;
 type Method = 'programme' | 'dialogue' | 'sparseDialogue' | 'reRender' | 'foldDown';
 
 /** Why the loudness that a standard is defined on cannot be measured. */
-export type MissingInput = 'dialogueStem' | 'dialogue' | 'reRender';
+type MissingInput = 'dialogueStem' | 'dialogue' | 'reRender';
 
 /** The measurement that a standard judges, and the target that applies to it. */
 export interface Basis {
@@ -30,6 +30,9 @@ function selectDialogueBasis(programme: Basis, standard: Standard, mix: Mix): Ba
     const dialogue = mix.getDialogue();
     if (!dialogue) {
         return { ...programme, method: 'dialogue', loudness: null, missingInput: 'dialogueStem' };
+    }
+    if (programme.loudness === -Infinity) {
+        return { ...programme, method: 'dialogue' };
     }
     const dialoguePercent = Math.round(dialogue.share * 100);
     // Time that only the dialogue stem missed has to be played again too. A gap in the stream is missed by both.

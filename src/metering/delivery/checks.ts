@@ -65,7 +65,7 @@ export function listChecks(standard: Standard, basis: Basis): Check[] {
     if (standard.maxShortTermLufs !== undefined) {
         checks.push(applyLimit('maxShortTerm', figures.maxS, { maximum: standard.maxShortTermLufs }));
     }
-    if (standard.maxProgrammeLufs !== undefined) {
+    if (standard.maxProgrammeLufs !== undefined && basis.method === 'dialogue') {
         checks.push(applyLimit('maxProgramme', figures.integrated, { maximum: standard.maxProgrammeLufs }));
     }
     if (standard.lraGuideLu) {
@@ -74,5 +74,6 @@ export function listChecks(standard: Standard, basis: Basis): Check[] {
     if (standard.minimumDurationSeconds !== undefined) {
         checks.push(applyLimit('duration', figures.measuredSeconds, { minimum: standard.minimumDurationSeconds, isAdvisory: true }));
     }
-    return checks;
+    const hasSignal = figures.truePeak > -Infinity;
+    return hasSignal ? checks : checks.map((check) => applyLimit(check.name, null, check));
 }

@@ -57,5 +57,5 @@ export function resolveStandard(standard: Standard, channelCount: number): Stand
     if (!standard.stereoTarget || channelCount > 2) {
         return standard;
     }
-    return { ...standard, ...standard.stereoTarget, gating: 'level', maxProgrammeLufs: undefined };
+    return { ...standard, ...standard.stereoTarget, gating: 'level' };
 }

@@ -59,6 +59,7 @@ describe('limits', () => {
         const silence = { integrated: -Infinity, maxS: -Infinity, truePeak: -Infinity };
         const verdict = judgeFigures(standardId, silence, { dialogue: { loudness: -Infinity, share: 0 } });
         expect(verdict).toMatchObject({ outcome: 'empty', advice: null });
+        expect(verdict.checks.filter(({ status }) => status !== 'unknown')).toEqual([]);
     });
 });
 

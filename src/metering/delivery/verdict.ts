@@ -5,7 +5,7 @@ import { type Check, listChecks } from './checks';
 import type { Mix } from './mix';
 import { resolveStandard, type Standard } from './standards';
 
-/** EBU Tech 3341 §2.4. */
+/** EBU Tech 3341 §2. */
 const LRA_SETTLING_SECONDS = 60;
 
 /**
@@ -14,7 +14,7 @@ const LRA_SETTLING_SECONDS = 60;
  */
 export type Outcome = 'pass' | 'fail' | 'incomplete' | 'unjudged' | 'playback' | 'empty';
 
-export interface GainAdvice {
+interface GainAdvice {
     /** The gain that puts the judged loudness on the target. */
     gainDb: number;
     /** True peak's distance below the ceiling after that gain, negative when over. Null for clipped input. */

@@ -13,6 +13,7 @@ export const loudnessSchema = z.object({
     reRenderSource: sourceReferenceSchema.nullable().default(null),
 });
 
+export type SourceReference = z.infer<typeof sourceReferenceSchema>;
 export type LoudnessSettings = z.infer<typeof loudnessSchema>;
 
 const loudness = createSlice({

@@ -18,6 +18,7 @@ import usePeriodicRender from '@/utility/usePeriodicRender';
 import LimitList from './components/LimitList';
 import MeasurementSettings from './components/MeasurementSettings';
 import OverList from './components/OverList';
+import SourceRoles from './components/SourceRoles';
 import VerdictSummary from './components/VerdictSummary';
 import { createReport } from './report';
 import useRoleNames from './useRoleNames';
@@ -39,6 +40,8 @@ export default function DeliveryCheck({ input, onClose }: DeliveryCheckProps): R
     usePeriodicRender(REFRESH_INTERVAL_MS);
 
     const assessment = assessDelivery(input, standard, measurement);
+    // Decided on opening, so that the control does not move once a stem is chosen.
+    const [areRolesFirst] = useState(assessment.verdict.basis.missingInput === 'dialogueStem');
 
     const handleShare = (): void => {
         setHasShareFailed(false);
@@ -62,9 +65,11 @@ export default function DeliveryCheck({ input, onClose }: DeliveryCheckProps): R
     return (
         <Sheet title={t('delivery-title')} onClose={onClose} footer={footer}>
             <VerdictSummary verdict={assessment.verdict} subject={`${standard.name} · ${getSourceName(input.source)}`} />
+            {areRolesFirst && <SourceRoles />}
             <LimitList verdict={assessment.verdict} roleNames={roleNames} />
             <OverList assessment={assessment} onLocate={handleLocate} />
             <MeasurementSettings session={input.session} />
+            {!areRolesFirst && <SourceRoles />}
         </Sheet>
     );
 }

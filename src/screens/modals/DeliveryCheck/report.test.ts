@@ -52,6 +52,11 @@ it('passes no limit of a programme with a gap', () => {
     expect(lines.join()).not.toContain('Pass');
 });
 
+it('names advice that a passing mix misses', () => {
+    fixture.playTone(-24, 0, 1);
+    expect(listReportLines('sony-aswg')).toContain('Verdict: Pass. Within every limit. Shorter than advised.');
+});
+
 it('says what a playback service does with the mix', () => {
     fixture.playTone(-9, 0, 1);
     expect(listReportLines('youtube')).toContain('Verdict: Turned down 5.0 dB. Plays at −14.0 LUFS.');

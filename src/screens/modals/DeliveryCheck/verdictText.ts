@@ -8,7 +8,7 @@ import { formatLevel, formatSignedNumber, roundToTenth } from '@/utility/formatN
 export interface VerdictText {
     outcome: Outcome;
     title: string;
-    /** One for each failed limit, or else a single one. */
+    /** Never empty, and the most important first. */
     reasons: string[];
 }
 
@@ -33,14 +33,17 @@ function describeOutcome({ outcome, advice }: Verdict): string {
     return t(gainDb > 0 ? 'verdict-turned-up' : 'verdict-turned-down', { amount: formatAmount(gainDb) });
 }
 
-function describeFailure({ name, excess }: Check, { basis, advice }: Verdict): string {
+function describeExcess({ name, excess }: Check, { basis, advice }: Verdict): string {
     switch (name) {
         case 'truePeak':
             return basis.figures.isClipped ? t('verdict-clipped') : t('verdict-over-truePeak', { amount: formatAmount(excess) });
         case 'maxShortTerm':
         case 'maxProgramme':
             return t(`verdict-over-${name}`, { amount: formatAmount(excess) });
-        default:
+        case 'lra':
+        case 'duration':
+            return t(`verdict-advice-${name}`);
+        case 'loudness':
             return t(excess > 0 ? 'verdict-too-loud' : 'verdict-too-quiet', { amount: formatAmount(advice?.gainDb ?? excess) });
     }
 }
@@ -62,15 +65,26 @@ function describeState({ outcome, basis, advice }: Verdict): string {
     }
 }
 
-export function describeVerdict(verdict: Verdict): VerdictText {
-    const { outcome, basis, checks } = verdict;
-    const title = describeOutcome(verdict);
-    const failures = checks.filter(({ status }) => status === 'fail');
-    return {
-        outcome,
-        title: basis.isEstimate && outcome !== 'empty' ? t('verdict-estimate', { title }) : title,
-        reasons: failures.length > 0 ? failures.map((failure) => describeFailure(failure, verdict)) : [describeState(verdict)],
+function listReasons(verdict: Verdict): string[] {
+    const describeChecks = (status: Check['status']): string[] => {
+        return verdict.checks.filter((check) => check.status === status).map((check) => describeExcess(check, verdict));
     };
+    switch (verdict.outcome) {
+        case 'fail':
+            return describeChecks('fail');
+        case 'pass':
+        case 'playback':
+            return [describeState(verdict), ...describeChecks('advisory')];
+        default:
+            return [describeState(verdict)];
+    }
+}
+
+export function describeVerdict(verdict: Verdict): VerdictText {
+    const { outcome, basis } = verdict;
+    const title = describeOutcome(verdict);
+    const isEstimate = basis.isEstimate && outcome !== 'empty';
+    return { outcome, title: isEstimate ? t('verdict-estimate', { title }) : title, reasons: listReasons(verdict) };
 }
 
 /** The gain that reaches the target, and what it leaves for true peak. */
@@ -87,11 +101,11 @@ export function describeAdvice({ advice, basis }: Verdict): { gain: string; head
     return { gain, headroom: t(headroomDb < 0 ? 'delivery-headroom-over' : 'delivery-headroom', { amount: formatAmount(headroomDb) }) };
 }
 
-function describeMethod({ method, missingInput, dialoguePercent = 0 }: Basis, roleNames: RoleNames): string | null {
+function describeMethod({ method, missingInput, loudness, dialoguePercent = 0 }: Basis, roleNames: RoleNames): string | null {
     if (missingInput === 'dialogueStem') {
         return t('delivery-method-missing-dialogueStem');
     }
-    if (missingInput || method === 'programme') {
+    if (missingInput || method === 'programme' || loudness === -Infinity) {
         return null;
     }
     const stem = method === 'reRender' ? roleNames.reRender : roleNames.dialogue;

@@ -16,7 +16,7 @@ export interface PanelStatus {
     verdict: Verdict;
 }
 
-export interface PanelViewState {
+interface PanelViewState {
     measurement: MeasurementState;
     /** Called when the wording changes, which needs a render. */
     onStatusChange?(status: PanelStatus): void;
@@ -36,7 +36,8 @@ function getWordingKey({ reading: { recordState, figures }, verdict: { outcome, 
         basis.figures.isClipped,
         advice?.gainDb,
         advice?.playbackGainDb,
-        ...checks.map(({ status, excess }) => status === 'fail' && excess),
+        // Advice on range and duration is worded without an amount.
+        ...checks.map(({ name, status, excess }) => (name === 'lra' || name === 'duration' ? status : excess)),
     ].join();
 }
 

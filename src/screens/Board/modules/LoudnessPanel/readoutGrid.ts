@@ -36,6 +36,12 @@ function sum(values: number[]): number {
     return values.reduce((total, value) => total + value, 0);
 }
 
+/** Captions and padding grow with the area, but more slowly than the digits. */
+function getSpacing({ width, height }: Size): Spacing {
+    const side = Math.sqrt(Math.max(0, width * height));
+    return { captionSize: Math.round(clamp(7 + side / 64, 10, 22)), padding: clamp(side / 28 - 3, 2, 16), gap: side < 200 ? 2 : 4 };
+}
+
 /** Every way to break `items` into rows without changing their order. */
 function listRowBreaks(items: Item[]): Item[][][] {
     if (items.length === 0) {
@@ -78,8 +84,7 @@ function stretchLengths(lengths: number[], total: number, gap: number): number[]
 
 /** Fills `area` with the readouts in the user's order and then true peak, in the rows that give the largest digits. */
 export function createReadoutGrid(area: Size, { readoutOrder, lraLarge }: ModuleSettings): ReadoutGrid {
-    const side = Math.sqrt(Math.max(0, area.width * area.height));
-    const spacing = { captionSize: Math.round(clamp(7 + side / 64, 10, 22)), padding: clamp(side / 28 - 3, 2, 16), gap: side < 200 ? 2 : 4 };
+    const spacing = getSpacing(area);
     const names: ReadoutName[] = [...readoutOrder, 'truePeak'];
     const items = names.map((name) => ({ name, fontRatio: name === 'lra' && lraLarge ? FONT_RATIOS.i : FONT_RATIOS[name] }));
 

@@ -27,7 +27,8 @@ export default function Timeline({ context }: ModuleViewProps): ReactElement {
     const geometry = useMemo(() => createGeometry(context), [context]);
     const projection = createProjection(viewport, geometry.plotWidth);
     const clock = getRecordClock(session, measurement.mode);
-    const cursorRecord = getCursorRecord(viewport, clock);
+    const minimumRecord = measurement.mode === 'continuous' ? 0 : -Infinity;
+    const cursorRecord = Math.max(minimumRecord, getCursorRecord(viewport, clock));
     const cursor = viewport.isFollowing ? null : { record: cursorRecord, time: formatRecordTime(cursorRecord, session, measurement.mode) };
 
     return (
@@ -43,7 +44,7 @@ export default function Timeline({ context }: ModuleViewProps): ReactElement {
             <Markers geometry={geometry} projection={projection} measurement={measurement} cursor={cursor}>
                 <Playhead marks={marks} />
             </Markers>
-            <Ruler geometry={geometry} projection={projection} viewport={viewport} clock={clock} />
+            <Ruler geometry={geometry} projection={projection} viewport={viewport} clock={clock} minimumRecord={minimumRecord} />
             <Toolbar
                 layout={geometry.toolbar}
                 span={viewport.span}

@@ -9,7 +9,7 @@ import { formatHistogram } from './histogram';
 import { HistoryTile, TILE_PARTS, type TileOptions } from './HistoryTile';
 import { DEFAULT_SPAN, followPlayhead, getProgrammePosition, isPlayheadOnPage, type Viewport } from './viewport';
 
-export interface TimelineViewState {
+interface TimelineViewState {
     viewport: Viewport;
     /** Not read: a new state restarts the painter, which shows a reset or a new in point while no audio arrives. */
     measurement?: MeasurementState;

@@ -11,7 +11,6 @@ import { updateLoudnessSettings } from '@/store/loudness';
 import useMeasurement from '@/store/loudness/useMeasurement';
 import type { Session } from '@/stream/session';
 import { describeRange } from '../checkText';
-import SourceRoles from './SourceRoles';
 
 const MODES = ['timecode', 'continuous'] as const;
 
@@ -36,7 +35,6 @@ function MeasurementSettings({ session }: { session: Session }): ReactElement {
                 value={measurement.mode}
                 onChange={(mode) => dispatch(updateLoudnessSettings({ mode }))}
             />
-            <SourceRoles />
         </Column>
     );
 }

@@ -1,49 +1,62 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import type { FieldProps } from '@/components/Field';
 import { Column } from '@/components/Layout';
-import OptionGroup, { type Option } from '@/components/OptionGroup';
+import OptionGroup from '@/components/OptionGroup';
 import { t } from '@/localisation';
 import { useAppDispatch, useAppSelector } from '@/store';
-import { updateLoudnessSettings } from '@/store/loudness';
+import { type SourceReference, updateLoudnessSettings } from '@/store/loudness';
 import { selectDialogueCandidates, selectDialogueSource, selectReRenderCandidates, selectReRenderSource } from '@/store/loudness/selectors';
 import type { Source } from '@/stream/session';
 import { getSourceName } from '@/utility/connectionText';
 
-function listOptions(defaultTitle: string, stems: readonly Source[]): Array<Option<Source | undefined>> {
-    return [{ value: undefined, title: defaultTitle }, ...stems.map((stem) => ({ value: stem, title: getSourceName(stem) }))];
+interface StemChoiceProps extends FieldProps {
+    stems: readonly Source[];
+    chosenStem?: Source;
+    /** The option that chooses no stem. */
+    emptyTitle: string;
+    onChange(stem: SourceReference | null): void;
+}
+
+function StemChoice({ stems, chosenStem, emptyTitle, onChange, ...field }: StemChoiceProps): ReactElement {
+    const options = [{ value: -1, title: emptyTitle }, ...stems.map((stem, index) => ({ value: index, title: getSourceName(stem) }))];
+    return (
+        <OptionGroup
+            {...field}
+            options={options}
+            value={stems.findIndex((stem) => stem === chosenStem)}
+            onChange={(index) => onChange(index < 0 ? null : { id: stems[index].id, label: stems[index].label })}
+        />
+    );
 }
 
 /** Chooses the dialogue stem and the 5.1 re-render. */
-export default function SourceRoles(): ReactElement {
+function SourceRoles(): ReactElement {
     const dispatch = useAppDispatch();
     const dialogueCandidates = useAppSelector(selectDialogueCandidates);
     const reRenderCandidates = useAppSelector(selectReRenderCandidates);
     const dialogueSource = useAppSelector(selectDialogueSource);
     const reRenderSource = useAppSelector(selectReRenderSource);
 
-    const handleDialogueChange = (stem?: Source): void => {
-        dispatch(updateLoudnessSettings({ dialogueSource: stem ? { id: stem.id, label: stem.label } : 'none' }));
-    };
-
-    const handleReRenderChange = (stem?: Source): void => {
-        dispatch(updateLoudnessSettings({ reRenderSource: stem ? { id: stem.id, label: stem.label } : null }));
-    };
-
     return (
         <Column $gap={16}>
-            <OptionGroup
+            <StemChoice
                 label={t('delivery-dialogue-stem')}
                 hint={t('delivery-dialogue-hint')}
-                options={listOptions(t('delivery-dialogue-none'), dialogueCandidates)}
-                value={dialogueSource}
-                onChange={handleDialogueChange}
+                emptyTitle={t('delivery-dialogue-none')}
+                stems={dialogueCandidates}
+                chosenStem={dialogueSource}
+                onChange={(stem) => dispatch(updateLoudnessSettings({ dialogueSource: stem ?? 'none' }))}
             />
-            <OptionGroup
+            <StemChoice
                 label={t('delivery-re-render')}
                 hint={t('delivery-re-render-hint')}
-                options={listOptions(t('delivery-re-render-fold-down'), reRenderCandidates)}
-                value={reRenderSource}
-                onChange={handleReRenderChange}
+                emptyTitle={t('delivery-re-render-fold-down')}
+                stems={reRenderCandidates}
+                chosenStem={reRenderSource}
+                onChange={(stem) => dispatch(updateLoudnessSettings({ reRenderSource: stem }))}
             />
         </Column>
     );
 }
+
+export default memo(SourceRoles);

@@ -19,7 +19,8 @@ interface VerdictButtonProps {
     onPress(): void;
 }
 
-const MIN_WIDTH_FOR_ICONS = 210;
+const MIN_WIDTH_FOR_ICON = 165;
+const MIN_WIDTH_FOR_CHEVRON = 220;
 const SPACING = 8;
 const ICON_SIZE = 28;
 const CHEVRON_SIZE = 14;
@@ -44,10 +45,11 @@ export default function VerdictButton({ verdict, width, zoom, onPress }: Verdict
     const { title, reasons } = describeVerdict(verdict);
     const { icon, colour } = OUTCOME_STYLES[verdict.outcome];
     const detail = reasons.join(' · ');
-    const hasIcons = width >= MIN_WIDTH_FOR_ICONS;
-    const textWidth = width / zoom - 2 * SPACING - (hasIcons ? ICON_SIZE + CHEVRON_SIZE + 2 * SPACING : 0);
+    const hasIcon = width >= MIN_WIDTH_FOR_ICON;
+    const hasChevron = width >= MIN_WIDTH_FOR_CHEVRON;
+    const textWidth = width / zoom - 2 * SPACING - (hasIcon ? ICON_SIZE + SPACING : 0) - (hasChevron ? CHEVRON_SIZE + SPACING : 0);
     const titleSize = TITLE_SIZES.find((size) => isTextFitting(title, size, textWidth)) ?? SMALLEST_TITLE_SIZE;
-    const detailSize = hasIcons ? 12 : 11;
+    const detailSize = hasChevron ? 12 : 11;
 
     return (
         <Container
@@ -57,14 +59,14 @@ export default function VerdictButton({ verdict, width, zoom, onPress }: Verdict
             $spacing={SPACING * zoom}
             onPress={onPress}
         >
-            {hasIcons && <Icon source={icon} colour={colour} size={ICON_SIZE * zoom} />}
+            {hasIcon && <Icon source={icon} colour={colour} size={ICON_SIZE * zoom} />}
             <Fill>
                 <VerdictTitle $fontSize={Math.floor(titleSize * zoom)} $colour={colour}>{title}</VerdictTitle>
                 <MeterCaption $fontSize={Math.floor(detailSize * zoom)}>
                     {isTextFitting(detail, detailSize, textWidth) ? detail : reasons[0]}
                 </MeterCaption>
             </Fill>
-            {hasIcons && <Icon source={ChevronIcon} size={CHEVRON_SIZE * zoom} />}
+            {hasChevron && <Icon source={ChevronIcon} size={CHEVRON_SIZE * zoom} />}
         </Container>
     );
 }

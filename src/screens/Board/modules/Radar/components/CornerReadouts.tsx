@@ -27,7 +27,7 @@ const VALUE_WIDTH_EM = 3;
 const VALUE_HEIGHT_EM = 1.2;
 const CAPTION_WIDTH_EM = 4.2;
 const MAX_QUADRANT_SHARE = 0.85;
-const CLEARANCE_RADII = 1.02;
+const CLEARANCE_RADII = 1.04;
 /** In a long module the readouts stay within this many radii of the centre. */
 const MAX_OFFSET_RADII = 1.9;
 

@@ -13,17 +13,20 @@ interface RulerProps {
     projection: Projection;
     viewport: Viewport;
     clock: TimecodeClock;
+    /** Earlier times do not exist, and get no tick. */
+    minimumRecord: number;
 }
 
 const TICK_SPACING_EM = 7;
 const TICK_LENGTH = 4;
 
-export default function Ruler({ geometry, projection, viewport, clock }: RulerProps): ReactElement {
+export default function Ruler({ geometry, projection, viewport, clock, minimumRecord }: RulerProps): ReactElement {
     const { colours } = useTheme();
     const { width, fontSize, plotLeft, plotWidth, plotHeight, rulerHeight } = geometry;
+    const ticks = listRulerTicks(viewport, clock, plotWidth / (fontSize * TICK_SPACING_EM));
     return (
         <Layer y={plotHeight} width={width} height={rulerHeight}>
-            {listRulerTicks(viewport, clock, plotWidth / (fontSize * TICK_SPACING_EM)).map(({ record, label }) => {
+            {ticks.filter(({ record }) => record >= minimumRecord).map(({ record, label }) => {
                 const x = plotLeft + getRecordX(projection, record);
                 return (
                     <Fragment key={record}>

@@ -22,6 +22,7 @@ const Container = styled.Pressable<{ $isWrapped: boolean }>`
     bottom: 0px;
     flex-direction: row;
     flex-wrap: ${({ $isWrapped }) => ($isWrapped ? 'wrap' : 'nowrap')};
+    align-items: center;
     align-content: center;
 `;
 

@@ -5,7 +5,7 @@ import { formatSignedNumber, roundToTenth } from '@/utility/formatNumber';
 import type { Detail, ModuleContext } from '../../types';
 
 /**
- * The EBU Mode scales (Tech 3341 §2.7). They stay fixed while the target moves along them, except that
+ * The EBU Mode scales (Tech 3341 §2). They stay fixed while the target moves along them, except that
  * targets above `HIGHEST_BROADCAST_TARGET_LUFS` would leave no room above, and so get a raised top.
  */
 const SCALE_RANGES = {
@@ -35,7 +35,7 @@ export interface LoudnessScale {
     zeroLufs: number;
 }
 
-export interface LoudnessTick {
+interface LoudnessTick {
     fraction: number;
     /** Empty when auto scale hides it. */
     label: string;
