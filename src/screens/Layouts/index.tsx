@@ -57,6 +57,7 @@ export default function Layouts(): ReactElement {
             key={layout.id}
             layout={layout}
             width={cardWidth}
+            isHorizontal={columnCount === 1}
             onRecall={() => (hasUnsavedEdits ? setStep({ kind: 'confirmRecall', layout }) : recall(layout))}
             onShowActions={() => setStep({ kind: 'actions', layout })}
         />

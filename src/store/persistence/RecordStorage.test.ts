@@ -120,6 +120,12 @@ describe('a failed read', () => {
         expect(layouts.filter(({ origin }) => origin === 'user').map(({ name }) => name).sort()).toEqual(['Reel 1', 'Reel 1 (2)', 'Reel 2']);
     });
 
+    test('of a primary copy opens the layout from its backup', async () => {
+        const { storage, reelKeys: [primaryKey] } = await createSavedStorage();
+        editStoredText(storage, [primaryKey], (text) => text.padEnd(3e6));
+        expect((await launchStore(storage)).findLayout('Reel 1').modules).toEqual(MODULES);
+    });
+
     test('of one oversized value does not hide the other layouts', async () => {
         const { storage, reelKeys } = await createSavedStorage();
         editStoredText(storage, reelKeys, (text) => text.padEnd(3e6));

@@ -5,6 +5,9 @@ import {
 } from './keyValueStorage';
 import { decodeRecord, isLayoutRecord, joinRecords, type PersistedSlices, SLICE_RECORD_NAMES, splitIntoRecords } from './records';
 
+/** The text of a record's primary copy or backup, or undefined if reading it failed. */
+type Copy = string | undefined;
+
 /** Marks a record whose two copies may differ, so that the next write includes it. */
 const OUT_OF_SYNC = Symbol('out of sync');
 
@@ -34,15 +37,13 @@ export default class RecordStorage {
                 continue;
             }
             const result = this.decodeCopies(name, copies);
-            if ('value' in result) {
-                valuesByName.set(name, result.value);
-                this.storedValues.set(name, copies[0] === copies[1] ? result.value : OUT_OF_SYNC);
+            if ('failure' in result) {
+                await this.protectRecord(name, copies, result.failure);
                 continue;
             }
-            this.loadFailures.add(result.failure);
-            if (result.failure !== 'corrupt' || !await this.quarantineRecord(name, copies)) {
-                this.readOnlyNames.add(name);
-            }
+            const needsRepair = copies[0] !== copies[1] && !copies.includes(undefined);
+            this.storedValues.set(name, needsRepair ? OUT_OF_SYNC : result.value);
+            valuesByName.set(name, result.value);
         }
         return joinRecords(valuesByName);
     }
@@ -63,8 +64,7 @@ export default class RecordStorage {
         }
     }
 
-    /** `text` is undefined if its read failed. */
-    private decodeCopy(name: string, text: string | undefined): ReadResult {
+    private decodeCopy(name: string, text: Copy): ReadResult {
         if (text === undefined) {
             return { failure: 'readFailed' };
         }
@@ -76,15 +76,26 @@ export default class RecordStorage {
         return value === undefined ? { failure: 'corrupt' } : { value };
     }
 
-    /** The backup is used only when the primary copy is corrupt or absent: after any other failure the primary may be the newer. */
-    private decodeCopies(name: string, copies: ReadonlyArray<string | undefined>): ReadResult {
-        const result = this.decodeCopy(name, copies[0]);
-        const isCorrupt = 'failure' in result && result.failure === 'corrupt';
-        return isCorrupt && copies.length > 1 ? this.decodeCopy(name, copies[1]) : result;
+    /** The backup replaces a primary copy that is corrupt or unreadable. A record is corrupt only if every copy is. */
+    private decodeCopies(name: string, copies: readonly Copy[]): ReadResult {
+        const primary = this.decodeCopy(name, copies[0]);
+        if ('value' in primary || copies.length === 1) {
+            return primary;
+        }
+        const backup = this.decodeCopy(name, copies[1]);
+        return primary.failure === 'corrupt' || (primary.failure === 'readFailed' && 'value' in backup) ? backup : primary;
+    }
+
+    private async protectRecord(name: string, copies: readonly Copy[], failure: LoadFailure): Promise<void> {
+        this.loadFailures.add(failure);
+        const isQuarantined = failure === 'corrupt' && await this.quarantineRecord(name, copies);
+        if (!isQuarantined) {
+            this.readOnlyNames.add(name);
+        }
     }
 
     /** Moves the copies of a corrupt record to keys that are never written again. Returns whether that succeeded. */
-    private async quarantineRecord(name: string, copies: ReadonlyArray<string | undefined>): Promise<boolean> {
+    private async quarantineRecord(name: string, copies: readonly Copy[]): Promise<boolean> {
         const entries = copies.map((text = '', index) => [`${CORRUPT_PREFIX}${name}/${Date.now()}-${index}`, text]);
         try {
             await this.storage.setMany(Object.fromEntries(entries));

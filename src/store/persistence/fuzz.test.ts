@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { z } from 'zod';
 import { launchStore, MemoryStorage } from '../../../test/support/appStore';
+import { getRunParameters } from '../../../test/support/propertyRuns';
 import { SETTING_SCHEMAS } from '../board/settingsSchema';
 import version1 from './fixtures/version-1.json';
 
-const FUZZ_OPTIONS = { seed: 1770, numRuns: 150 };
 const LAYOUT_KEYS = Object.keys(version1).filter((key) => key.includes('/layout/'));
 
 const validModuleSchema = z.object({ x: z.int().min(0), y: z.int().min(0), w: z.int().min(1), settings: z.object(SETTING_SCHEMAS) })
@@ -41,7 +41,7 @@ test('any JSON value at any path of a record gives a valid state, and destroys n
     const replacements = fc.oneof(fc.jsonValue({ maxDepth: 2 }), fc.integer({ min: -200, max: 200 }), fc.constant(undefined));
     return fc.assert(fc.asyncProperty(fc.constantFrom(...paths), replacements, ([key, ...path], replacement) => (
         expectLaunchToSurvive(key, JSON.stringify(replaceAtPath(version1[key], path, replacement)) ?? '')
-    )), FUZZ_OPTIONS);
+    )), getRunParameters(150));
 });
 
 test('any splice in the text of a record gives a valid state, and destroys no stored data', () => {
@@ -50,5 +50,5 @@ test('any splice in the text of a record gives a valid state, and destroys no st
         const text = JSON.stringify(version1[key]);
         const index = offset % text.length;
         return expectLaunchToSurvive(key, text.slice(0, index) + insertion + text.slice(index + deleteCount));
-    }), FUZZ_OPTIONS);
+    }), getRunParameters(150));
 });

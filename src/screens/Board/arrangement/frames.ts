@@ -15,7 +15,7 @@ export interface Frame extends Size {
 
 /** Between modules, and around the board. */
 export const MODULE_GAP = 8;
-const MIN_ROW_HEIGHT = 28;
+const MIN_ROW_HEIGHT = 22;
 
 /** Returns the size of a cell, gap included, at which one screen of the grid fills `viewport`. */
 export function getCellSize(viewport: Size): Size {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { getOverlapArea } from '@/store/board/grid';
 import { FACTORY_LAYOUTS } from '@/store/layouts/factoryLayouts';
 import { createModule } from '../../../../test/support/appStore';
+import { getRunParameters } from '../../../../test/support/propertyRuns';
 import { applyDrag, CORNERS, findSpace } from './placement';
 
 const MINIMUM_SIZE = { w: 3, h: 3 };
@@ -89,5 +90,5 @@ test('no sequence of drags on a factory board makes a module overlap, leave the 
         const isInvalid = (module) => module.x < 0 || module.y < 0 || module.x + module.w > 24 || module.w < 3 || module.h < 3
             || module.h > 16 || modules.some((other) => other !== module && getOverlapArea(module, other) > 0);
         expect(modules.filter(isInvalid)).toEqual([]);
-    }), { seed: 128, numRuns: 300 });
+    }), getRunParameters(300));
 });

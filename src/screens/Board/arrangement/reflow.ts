@@ -7,11 +7,11 @@ const MIN_GRID_WINDOW = { width: 900, height: 600 };
 const MIN_GRID_ASPECT_RATIO = 0.9;
 /** A cell on a small landscape tablet. Reflowed modules start from the size that they have there. */
 const REFERENCE_CELL = { width: 42, height: 45 };
-const MIN_MODULE_SIZE = { width: 250, height: 190 };
+const MIN_MODULE_SIZE = { width: 250, height: 200 };
 const MAX_MODULE_HEIGHT = 420;
-/** Rows shrink as far as this share of their height if the board then fits without scrolling. */
-const MIN_HEIGHT_SCALE = 0.8;
-const MAX_HEIGHT_SCALE = 1.6;
+/** Rows give up as much as this share of their height above the minimum, if the board then fits without scrolling. */
+const MAX_SHRINK_SHARE = 0.6;
+const MAX_STRETCH_FACTOR = 1.6;
 const POINT = { width: 1, height: 1 };
 
 /** Whether `window` is too narrow or too short for the grid to be readable. */
@@ -48,18 +48,28 @@ function getRowHeight(row: readonly GridRect[], width: number): number {
     return clamp(height, MIN_MODULE_SIZE.height, MAX_MODULE_HEIGHT);
 }
 
+function fitRowHeights(rowHeights: readonly number[], availableHeight: number): number[] {
+    const totalHeight = rowHeights.reduce((total, rowHeight) => total + rowHeight, 0);
+    if (totalHeight <= availableHeight) {
+        return rowHeights.map((rowHeight) => rowHeight * Math.min(availableHeight / totalHeight, MAX_STRETCH_FACTOR));
+    }
+    const shrinkShare = (totalHeight - availableHeight) / (totalHeight - rowHeights.length * MIN_MODULE_SIZE.height);
+    if (shrinkShare <= MAX_SHRINK_SHARE) {
+        return rowHeights.map((rowHeight) => rowHeight - shrinkShare * (rowHeight - MIN_MODULE_SIZE.height));
+    }
+    return rowHeights.map((rowHeight) => Math.min(rowHeight, availableHeight));
+}
+
 /** Returns a frame for each of `rects`, in rows that span the viewport's width. No row is taller than the viewport. */
 export function reflowModules(rects: readonly GridRect[], viewport: Size): Frame[] {
     const width = viewport.width - MODULE_GAP;
-    const height = viewport.height - MODULE_GAP;
     const rows = packRows(rects, width);
-    const fitScale = height / rows.reduce((total, row) => total + getRowHeight(row, width), 0);
-    const heightScale = fitScale < MIN_HEIGHT_SCALE ? 1 : Math.min(fitScale, MAX_HEIGHT_SCALE);
+    const rowHeights = fitRowHeights(rows.map((row) => getRowHeight(row, width)), viewport.height - MODULE_GAP);
 
     const frames: Frame[] = [];
     let y = 0;
-    for (const row of rows) {
-        const h = Math.min(height, getRowHeight(row, width) * heightScale);
+    for (const [rowIndex, row] of rows.entries()) {
+        const h = rowHeights[rowIndex];
         let x = 0;
         for (const rect of row) {
             const w = width * getPreferredWidth(rect) / sumPreferredWidths(row);

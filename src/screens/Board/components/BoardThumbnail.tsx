@@ -15,7 +15,8 @@ interface BoardThumbnailProps {
 
 const TILE_GAP = 3;
 const PICTOGRAM_ASPECT_RATIO = 1.5;
-const PICTOGRAM_MARGIN = 8;
+/** The share of a tile's width or height that its pictogram may take. */
+const PICTOGRAM_SHARE = 0.84;
 const MAX_PICTOGRAM_WIDTH = 66;
 
 const Container = styled.View`
@@ -45,7 +46,7 @@ function BoardThumbnail({ modules, width, selectedId }: BoardThumbnailProps): Re
                 const { pictogram: Pictogram } = getDefinition(module.type);
                 const colour = palette[module.settings.colourIdx];
                 const frame = getFrame(module, cell, TILE_GAP);
-                const fittingWidth = Math.min(frame.width - PICTOGRAM_MARGIN, (frame.height - PICTOGRAM_MARGIN) * PICTOGRAM_ASPECT_RATIO);
+                const fittingWidth = PICTOGRAM_SHARE * Math.min(frame.width, frame.height * PICTOGRAM_ASPECT_RATIO);
                 const pictogramWidth = clamp(fittingWidth, 0, MAX_PICTOGRAM_WIDTH);
                 return (
                     <Tile key={module.id} $colour={colour} $isSelected={module.id === selectedId} style={frame}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import type { DragHandle } from '../arrangement/placement';
@@ -31,6 +31,17 @@ export default function DragArea({ moduleId, handle, controller, requiresHold = 
         }
     };
 
+    const endDrag = useCallback((isCancelled: boolean) => {
+        'worklet';
+        if (isActive.get()) {
+            isActive.set(false);
+            finishDrag(isCancelled);
+        }
+    }, [isActive, finishDrag]);
+
+    // A gesture that is unmounted while active, as when another finger taps Done, sends no last event.
+    useEffect(() => () => endDrag(true), [endDrag]);
+
     const pan = usePanGesture({
         activateAfterLongPress: requiresHold ? HOLD_DURATION_MS : 0,
         minDistance: requiresHold ? undefined : ACTIVATION_DISTANCE,
@@ -42,12 +53,7 @@ export default function DragArea({ moduleId, handle, controller, requiresHold = 
             updatePointer(event);
         },
         onUpdate: updatePointer,
-        onDeactivate: ({ canceled }) => {
-            if (isActive.get()) {
-                isActive.set(false);
-                finishDrag(canceled);
-            }
-        },
+        onDeactivate: ({ canceled }) => endDrag(canceled),
     });
 
     return <GestureDetector gesture={pan} touchAction={requiresHold ? 'pan-y' : 'none'}>{children}</GestureDetector>;

@@ -19,8 +19,10 @@ import ResizeHandle from './ResizeHandle';
 import TapArea from './TapArea';
 import type { DragController } from './useBoardDrag';
 
-interface EditOverlayProps extends Size {
+interface EditOverlayProps {
     module: BoardModule;
+    /** Decides which controls fit. It must stay constant during a resize, or the dragged handle could unmount. */
+    size: Size;
     controller: DragController;
     /** Shows the type's pictogram, because the module is too small to be drawn. */
     isSchematic: boolean;
@@ -31,7 +33,9 @@ interface EditOverlayProps extends Size {
 
 /** Three touch targets: below it, the buttons or the four corner handles would collide. */
 const MIN_CONTROLS_SPAN = 3 * TOUCH_TARGET;
-const MIN_TITLE_WIDTH = 72;
+const MIN_TITLE_WIDTH = 68;
+const SMALL_PICTOGRAM = { width: 45, height: 30 };
+const LARGE_PICTOGRAM = { width: 84, height: 56 };
 
 const Overlay = styled.View`
     align-items: center;
@@ -55,12 +59,11 @@ const ControlBar = styled(Row)`
 const MoveHandle = styled.View`
     align-items: center;
     justify-content: center;
-    width: ${TOUCH_TARGET}px;
-    height: ${TOUCH_TARGET}px;
+    min-width: ${TOUCH_TARGET}px;
+    min-height: ${TOUCH_TARGET}px;
 `;
 
 const SchematicTitle = styled(Caption)`
-    margin-top: -6px;
     font-size: 11px;
     line-height: 14px;
     text-align: center;
@@ -69,7 +72,7 @@ const SchematicTitle = styled(Caption)`
 
 /** Covers a module in edit mode, with the handles that move and resize it. */
 export default function EditOverlay(props: EditOverlayProps): ReactElement {
-    const { module, width, height, controller, isSchematic, isBoardScrollable, onOpenSettings, onRemove } = props;
+    const { module, size: { width, height }, controller, isSchematic, isBoardScrollable, onOpenSettings, onRemove } = props;
     const { palette } = useTheme();
     const { pictogram: Pictogram } = getDefinition(module.type);
     const name = getModuleTitle(module);
@@ -80,7 +83,7 @@ export default function EditOverlay(props: EditOverlayProps): ReactElement {
         <DragArea handle="body" {...dragProps}>
             <MoveHandle collapsable={false} aria-hidden testID="move-handle">
                 {isSchematic
-                    ? <Pictogram width={39} height={26} color={palette[module.settings.colourIdx]} />
+                    ? <Pictogram {...(hasRoomForControls ? LARGE_PICTOGRAM : SMALL_PICTOGRAM)} color={palette[module.settings.colourIdx]} />
                     : <Icon source={MoveIcon} colour="text" />}
                 <TapArea onTap={onOpenSettings} />
             </MoveHandle>

@@ -50,7 +50,7 @@ export default function EditToolbar({ onAddModule }: { onAddModule(): void }): R
                 disabled={!canUndo}
                 onPress={() => dispatch(undoEdit())}
             />
-            <Fill>{!isCompact && <Hint numberOfLines={2}>{hint}</Hint>}</Fill>
+            <Fill><Hint numberOfLines={2}>{hint}</Hint></Fill>
             <Button title={t('done')} variant="filled" onPress={() => dispatch(setEditing(false))} />
             {isArrangeOpen && <ArrangeSheet onClose={() => setArrangeOpen(false)} />}
         </Container>

@@ -23,7 +23,7 @@ interface ModuleGridProps {
 
 const LandingPreview = styled.View`
     position: absolute;
-    z-index: 1;
+    z-index: 2;
     border-radius: ${CORNER_RADIUS}px;
     border-width: 2px;
     border-color: ${({ theme }) => theme.colours.accent};
@@ -50,6 +50,7 @@ export default function ModuleGrid({ viewport, onTapModule, onRemoveModule }: Mo
     const savedFrames = board.modules.map((module) => getFrame(module, cell));
     const frames = isSmallWindow && !board.isEditing ? reflowModules(modules, viewport) : modules.map((module) => getFrame(module, cell));
     const draggedIndex = modules.findIndex(({ id }) => id === drag?.moduleId);
+    const isScrollable = getContentHeight(savedFrames) > viewport.height;
     // The content does not shrink during a drag, because that would scroll it under the pointer.
     const height = Math.max(viewport.height, getContentHeight(drag ? [...frames, ...savedFrames] : frames));
 
@@ -72,9 +73,9 @@ export default function ModuleGrid({ viewport, onTapModule, onRemoveModule }: Mo
                         module={module}
                         mode={getTileMode(board, isSmallWindow)}
                         {...frames[index]}
-                        dragOrigin={index === draggedIndex && drag?.handle === 'body' ? savedFrames[index] : undefined}
+                        dragOrigin={index === draggedIndex ? savedFrames[index] : undefined}
                         controller={controller}
-                        isBoardScrollable={getContentHeight(savedFrames) > viewport.height}
+                        isBoardScrollable={isScrollable}
                         onTap={onTapModule}
                         onRemove={onRemoveModule}
                     />

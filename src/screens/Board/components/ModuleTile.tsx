@@ -18,7 +18,7 @@ export type TileMode = 'normal' | 'locked' | 'editing' | 'schematic';
 interface ModuleTileProps extends Frame {
     module: BoardModule;
     mode: TileMode;
-    /** Where the module was when the drag that is moving it began. */
+    /** The frame that the module had when its current move or resize began. */
     dragOrigin?: Frame;
     controller: DragController;
     isBoardScrollable: boolean;
@@ -36,7 +36,7 @@ const TitleButton = styled(Touchable)`
 
 const styles = StyleSheet.create({
     tile: { position: 'absolute', left: 0, top: 0 },
-    dragged: { zIndex: 2, opacity: DRAGGED_OPACITY },
+    dragged: { zIndex: 1, opacity: DRAGGED_OPACITY },
 });
 
 /** Positions a module on the board and handles the touches on it. */
@@ -47,7 +47,7 @@ function ModuleTile(props: ModuleTileProps): ReactElement {
     const handleTap = (): void => onTap(module);
 
     const positionStyle = useAnimatedStyle(() => {
-        if (dragOrigin && pointer.get()) {
+        if (dragOrigin && pointer.get()?.handle === 'body') {
             return { transform: [{ translateX: dragOrigin.left + offset.get().x }, { translateY: dragOrigin.top + offset.get().y }] };
         }
         const settle = (value: number): number => (isEditing ? withTiming(value, { duration: SETTLE_DURATION_MS }) : value);
@@ -63,7 +63,10 @@ function ModuleTile(props: ModuleTileProps): ReactElement {
             {mode === 'locked' && <TapArea onTap={handleTap} />}
             {isEditing && (
                 <EditOverlay
-                    {...{ module, width, height, controller, isBoardScrollable }}
+                    module={module}
+                    size={dragOrigin ?? { width, height }}
+                    controller={controller}
+                    isBoardScrollable={isBoardScrollable}
                     isSchematic={mode === 'schematic'}
                     onOpenSettings={handleTap}
                     onRemove={() => onRemove(module)}

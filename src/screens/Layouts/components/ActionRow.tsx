@@ -23,7 +23,7 @@ const Container = styled(Touchable)`
 
 export default function ActionRow({ icon, title, description, isDestructive = false, onPress }: ActionRowProps): ReactElement {
     return (
-        <Container aria-label={title} accessibilityHint={description} onPress={onPress}>
+        <Container onPress={onPress}>
             <Icon source={icon} size={22} colour={isDestructive ? 'danger' : 'accent'} />
             <Fill>
                 <Label $colour={isDestructive ? 'danger' : 'text'}>{title}</Label>

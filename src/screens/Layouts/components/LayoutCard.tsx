@@ -19,12 +19,15 @@ import type { Layout } from '@/store/layouts/types';
 interface LayoutCardProps {
     layout: Layout;
     width: number;
+    /** Puts a small thumbnail beside the text, for a list of one column. */
+    isHorizontal: boolean;
     onRecall(): void;
     onShowActions(): void;
 }
 
 const CARD_PADDING = 8;
 const BORDER_WIDTH = 1;
+const SMALL_THUMBNAIL_WIDTH = 132;
 
 const Card = styled(Column)<{ $isActive: boolean }>`
     padding: ${CARD_PADDING}px;
@@ -34,8 +37,13 @@ const Card = styled(Column)<{ $isActive: boolean }>`
     background-color: ${({ theme }) => theme.colours.surface};
 `;
 
-const Details = styled(Column)`
+const Summary = styled(Column)<{ $isHorizontal: boolean }>`
     flex-grow: 1;
+    flex-direction: ${({ $isHorizontal }) => ($isHorizontal ? 'row' : 'column')};
+`;
+
+const Details = styled(Column)`
+    flex-shrink: 1;
     padding: 0px 4px;
 `;
 
@@ -47,25 +55,28 @@ const Marks = styled(Row)`
     flex: 1;
 `;
 
-export default function LayoutCard({ layout, width, onRecall, onShowActions }: LayoutCardProps): ReactElement {
+export default function LayoutCard({ layout, width, isHorizontal, onRecall, onShowActions }: LayoutCardProps): ReactElement {
     const { name, modules, standardId, userModified } = layout;
     const isActive = useAppSelector((state) => state.board.activeLayoutId === layout.id);
     const hasUnsavedEdits = useAppSelector(selectHasUnsavedEdits);
     const factoryDescription = userModified ? undefined : findFactoryLayout(layout.factoryKey)?.description;
+    const thumbnailWidth = isHorizontal ? SMALL_THUMBNAIL_WIDTH : width - 2 * (CARD_PADDING + BORDER_WIDTH);
 
     return (
         <Card $isActive={isActive} style={{ width }} role="group" aria-label={name} testID="layout-card">
-            <Touchable accessible={false} role="none" tabIndex={-1} onPress={onRecall}>
-                <BoardThumbnail modules={modules} width={width - 2 * (CARD_PADDING + BORDER_WIDTH)} />
-            </Touchable>
-            <Details $gap={2}>
-                <Label numberOfLines={2}>{name}</Label>
-                <Caption>{factoryDescription ?? t('layouts-module-count', { count: modules.length })}</Caption>
-                <Caption>{isKnownStandard(standardId) ? getStandard(standardId).name : t('layouts-unknown-standard')}</Caption>
-                {isActive && <Caption $colour="accent">{t(hasUnsavedEdits ? 'layouts-active-edited' : 'layouts-active')}</Caption>}
-            </Details>
+            <Summary $isHorizontal={isHorizontal}>
+                <Touchable accessible={false} role="none" tabIndex={-1} onPress={onRecall}>
+                    <BoardThumbnail modules={modules} width={thumbnailWidth} />
+                </Touchable>
+                <Details $gap={2}>
+                    <Label numberOfLines={2}>{name}</Label>
+                    <Caption>{factoryDescription ?? t('layouts-module-count', { count: modules.length })}</Caption>
+                    <Caption>{isKnownStandard(standardId) ? getStandard(standardId).name : t('layouts-unknown-standard')}</Caption>
+                    {isActive && <Caption $colour="accent">{t(hasUnsavedEdits ? 'layouts-active-edited' : 'layouts-active')}</Caption>}
+                </Details>
+            </Summary>
             <Footer $gap={4}>
-                <Marks $gap={4} $wrap>
+                <Marks>
                     {layout.origin === 'factory' && (
                         <Badge title={t(userModified ? 'layouts-modified' : 'layouts-factory')} colour={userModified ? 'warning' : undefined} />
                     )}

@@ -4,7 +4,7 @@ import Sheet from '@/components/Sheet';
 import Touchable from '@/components/Touchable';
 import { t } from '@/localisation';
 import TypeSummary from '@/screens/Board/components/TypeSummary';
-import { MODULE_DEFINITIONS, MODULE_TYPES, type ModuleType } from '@/screens/Board/modules/registry';
+import { MODULE_TYPES, type ModuleType } from '@/screens/Board/modules/registry';
 import useIsCompact from '@/utility/useIsCompact';
 
 interface ModuleGalleryProps {
@@ -29,13 +29,7 @@ export default function ModuleGallery({ onSelect, onClose }: ModuleGalleryProps)
         <Sheet title={t('board-add')} maxWidth={920} onClose={onClose}>
             <List>
                 {MODULE_TYPES.map((type) => (
-                    <Item
-                        key={type}
-                        aria-label={t(MODULE_DEFINITIONS[type].name)}
-                        accessibilityHint={t(MODULE_DEFINITIONS[type].description)}
-                        $isFullWidth={isCompact}
-                        onPress={() => onSelect(type)}
-                    >
+                    <Item key={type} $isFullWidth={isCompact} onPress={() => onSelect(type)}>
                         <TypeSummary type={type} />
                     </Item>
                 ))}

@@ -8,6 +8,7 @@ import { Fill, Hairline } from '@/components/Layout';
 import Sheet from '@/components/Sheet';
 import { Caption, Label } from '@/components/Typography';
 import { t } from '@/localisation';
+import { needsReflow } from '@/screens/Board/arrangement/reflow';
 import { getDefaultSettings, getDefinition } from '@/screens/Board/components/moduleTypes';
 import { useAppSelector } from '@/store';
 import type { BoardModule } from '@/store/board/types';
@@ -27,12 +28,11 @@ interface ModuleSettingsProps {
     onClose(): void;
 }
 
-const MIN_PREVIEW_WINDOW_WIDTH = 1000;
-const WIDTH_WITH_PREVIEW = 1000;
+const WIDTH_WITH_PREVIEW = 1040;
 
 export default function ModuleSettings({ module, onSave, onRemove, onClose }: ModuleSettingsProps): ReactElement {
     const sources = useAppSelector(selectDisplayedSources);
-    const hasPreview = useWindowDimensions().width >= MIN_PREVIEW_WINDOW_WIDTH;
+    const hasPreview = !needsReflow(useWindowDimensions());
     const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
     const form = useForm<FormValues, unknown, FormOutput>({
         defaultValues: createFormValues(module.type, module.settings, sources),
@@ -57,6 +57,13 @@ export default function ModuleSettings({ module, onSave, onRemove, onClose }: Mo
         const typeSettings = nextType === module.type ? module.settings : getDefaultSettings(nextType);
         const settings = { ...typeSettings, sourceId, sourceLabel, label, colourIdx, autoScale };
         form.reset(createFormValues(nextType, settings, sources), { keepDefaultValues: true });
+    };
+
+    /** Choosing a stem would otherwise change nothing on a bridge that shows every source. */
+    const showInputOnly = (): void => {
+        if (definition.settings.includes('bridgeSources')) {
+            form.setValue('bridgeSources', 'input', { shouldDirty: true });
+        }
     };
 
     const submitForm = form.handleSubmit((output) => onSave(applyFormOutput(module, output)));
@@ -86,7 +93,7 @@ export default function ModuleSettings({ module, onSave, onRemove, onClose }: Mo
                 onClose={isDirty ? () => setConfirmingDiscard(true) : onClose}
             >
                 <TypeField type={type} onChange={changeType} />
-                <SourceField />
+                <SourceField onSelectStem={showInputOnly} />
                 <TypeSettingFields names={definition.settings} />
                 <Hairline />
                 <TextControl name="label" label={t('setting-label')} placeholder={t(definition.name)} />

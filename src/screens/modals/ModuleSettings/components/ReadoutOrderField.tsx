@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import styled from 'styled-components/native';
 import ArrowDownIcon from '@/assets/icons/arrow-down.svg';
 import ArrowToTopIcon from '@/assets/icons/arrow-to-top.svg';
 import ArrowUpIcon from '@/assets/icons/arrow-up.svg';
@@ -17,6 +18,10 @@ const MOVES = [
     { title: 'setting-readout-down', icon: ArrowDownIcon, getTargetIndex: (index: number): number => index + 1 },
 ] as const;
 
+const Position = styled(Figure)`
+    min-width: 18px;
+`;
+
 export default function ReadoutOrderField(): ReactElement {
     const { field: { value: order, onChange } } = useController<FormValues, 'readoutOrder'>({ name: 'readoutOrder' });
 
@@ -31,7 +36,7 @@ export default function ReadoutOrderField(): ReactElement {
                 const name = t(`setting-readout-${readout}`);
                 return (
                     <Row key={readout} $gap={6}>
-                        <Figure $colour="textSecondary">{`${index + 1}  `}</Figure>
+                        <Position $colour="textSecondary">{index + 1}</Position>
                         <Fill><Text>{name}</Text></Fill>
                         {MOVES.map(({ title, icon, getTargetIndex }) => {
                             const targetIndex = getTargetIndex(index);

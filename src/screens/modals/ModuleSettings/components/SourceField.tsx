@@ -9,7 +9,7 @@ import { getSourceName } from '@/utility/connectionText';
 import { findSource } from '@/utility/findSource';
 import type { FormValues } from '../formSchema';
 
-export default function SourceField(): ReactElement {
+export default function SourceField({ onSelectStem }: { onSelectStem(): void }): ReactElement {
     const stems = useAppSelector(selectDisplayedSources).filter(({ role }) => role === 'stem');
     const { field: idField } = useController<FormValues, 'sourceId'>({ name: 'sourceId' });
     const { field: labelField } = useController<FormValues, 'sourceLabel'>({ name: 'sourceLabel' });
@@ -25,9 +25,14 @@ export default function SourceField(): ReactElement {
     }
 
     const selectSource = (sourceId: string): void => {
-        if (sourceId !== selectedId) {
-            idField.onChange(sourceId);
-            labelField.onChange(stems.find(({ id }) => id === sourceId)?.label ?? '');
+        if (sourceId === selectedId) {
+            return;
+        }
+        const stem = stems.find(({ id }) => id === sourceId);
+        idField.onChange(sourceId);
+        labelField.onChange(stem?.label ?? '');
+        if (stem) {
+            onSelectStem();
         }
     };
 

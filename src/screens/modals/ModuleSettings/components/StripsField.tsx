@@ -25,7 +25,7 @@ const Summary = styled(Touchable)`
 `;
 
 const Details = styled(Column)`
-    padding-bottom: 8px;
+    padding: 6px 0px 8px;
 `;
 
 function StripRow({ index, strip }: { index: number; strip: FormValues['strips'][number] }): ReactElement {
@@ -50,7 +50,7 @@ function StripRow({ index, strip }: { index: number; strip: FormValues['strips']
 
     return (
         <Column $gap={4}>
-            <Summary aria-label={t('setting-strip', { name: sourceName })} aria-expanded={isExpanded} onPress={() => setExpanded(!isExpanded)}>
+            <Summary aria-expanded={isExpanded} onPress={() => setExpanded(!isExpanded)}>
                 <Swatch $colourIdx={strip.colourIdx ?? sourceColourIdx} />
                 <Fill><Text numberOfLines={1}>{sourceName}</Text></Fill>
                 <Label $colour="accent">{t(isExpanded ? 'setting-collapse' : 'setting-change')}</Label>

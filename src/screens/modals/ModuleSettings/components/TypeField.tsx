@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
+import Button from '@/components/Button';
 import { Column } from '@/components/Layout';
 import OptionGroup from '@/components/OptionGroup';
-import Touchable from '@/components/Touchable';
-import { Label } from '@/components/Typography';
 import { t } from '@/localisation';
 import TypeSummary from '@/screens/Board/components/TypeSummary';
 import { MODULE_DEFINITIONS, MODULE_TYPES } from '@/screens/Board/modules/registry';
@@ -11,9 +10,14 @@ export default function TypeField({ type, onChange }: { type: string; onChange(t
     const [isExpanded, setExpanded] = useState(false);
     return (
         <Column $gap={12}>
-            <Touchable aria-label={t('setting-type-change')} aria-expanded={isExpanded} onPress={() => setExpanded(!isExpanded)}>
-                <TypeSummary type={type}><Label $colour="accent">{t('setting-change')}</Label></TypeSummary>
-            </Touchable>
+            <TypeSummary type={type}>
+                <Button
+                    title={t('setting-change')}
+                    aria-label={t('setting-type-change')}
+                    aria-expanded={isExpanded}
+                    onPress={() => setExpanded(!isExpanded)}
+                />
+            </TypeSummary>
             {isExpanded && (
                 <OptionGroup
                     label={t('setting-type')}
