@@ -108,7 +108,10 @@ export class KWeightingFilter {
         return energy;
     }
 
-    /** A recursive filter is bound by the latency of its feedback, so two channels take little longer than one. */
+    /**
+     * A recursive filter is bound by the latency of its feedback, so two channels take little longer than one.
+     * The loop's body is written out for each, because only locals stay in registers.
+     */
     private filterPair(samples: Float32Array, a: FilterChannel, startA: i32, b: FilterChannel, startB: i32, sampleCount: i32): f64 {
         const b0: f64 = this.shelfB0, b1: f64 = this.shelfB1, b2: f64 = this.shelfB2, a1: f64 = this.shelfA1, a2: f64 = this.shelfA2;
         const highPassA1: f64 = this.highPassA1, highPassA2: f64 = this.highPassA2;
