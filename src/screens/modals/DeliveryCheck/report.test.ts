@@ -57,6 +57,11 @@ it('names advice that a passing mix misses', () => {
     expect(listReportLines('sony-aswg')).toContain('Verdict: Pass. Within every limit. Shorter than advised.');
 });
 
+it('asks for a dialogue stem also when a peak already fails', () => {
+    fixture.playTone(-1, 0, 1);
+    expect(listReportLines('netflix')).toContain('Verdict: Fail. Peak 1.0 dB over. Choose a dialogue stem.');
+});
+
 it('says what a playback service does with the mix', () => {
     fixture.playTone(-9, 0, 1);
     expect(listReportLines('youtube')).toContain('Verdict: Turned down 5.0 dB. Plays at −14.0 LUFS.');

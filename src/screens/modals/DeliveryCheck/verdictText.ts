@@ -71,7 +71,7 @@ function listReasons(verdict: Verdict): string[] {
     };
     switch (verdict.outcome) {
         case 'fail':
-            return describeChecks('fail');
+            return verdict.basis.missingInput ? [...describeChecks('fail'), describeState(verdict)] : describeChecks('fail');
         case 'pass':
         case 'playback':
             return [describeState(verdict), ...describeChecks('advisory')];

@@ -42,7 +42,14 @@ function Tile({ slot, width, context, geometry: { plotHeight, loudnessHeight }, 
                     </Pattern>
                 </Defs>
                 <LivePath marks={marks} name={`area-${slot}`} fill={`url(#${id}area)`} />
-                <LivePath marks={marks} name={`trace-${slot}`} fill={tracePaint} stroke={tracePaint} strokeWidth={2} strokeLinejoin="round" />
+                <LivePath
+                    marks={marks}
+                    name={`trace-${slot}`}
+                    fill={tracePaint}
+                    stroke={tracePaint}
+                    strokeWidth={1.5}
+                    strokeLinejoin="round"
+                />
                 <LivePath marks={marks} name={`peaks-${slot}`} fill={colours.gridStrong} />
                 <LivePath marks={marks} name={`overs-${slot}`} fill={colours.danger} />
                 <LivePath marks={marks} name={`gaps-${slot}`} fill={`url(#${id}hatch)`} />

@@ -25,9 +25,16 @@ export interface ViewButtonsProps {
 const IconButton = styled(Button).attrs({ variant: 'plain', isIconOnly: true })``;
 
 const SpanLabel = styled(MeterCaption)`
-    min-width: 48px;
+    width: 72px;
     text-align: center;
 `;
+
+/** Rounds to whole seconds, minutes or hours, so that the label stays short. */
+function formatSpan(span: number): string {
+    const seconds = span / RECORDS_PER_SECOND;
+    const unitSeconds = [3600, 60].find((candidate) => seconds >= 10 * candidate) ?? 1;
+    return formatDuration(Math.round(seconds / unitSeconds) * unitSeconds);
+}
 
 /** The alternative to pinching and dragging. */
 function ViewButtons({ layout, span, isFollowing, actions }: ViewButtonsProps): ReactElement {
@@ -35,9 +42,7 @@ function ViewButtons({ layout, span, isFollowing, actions }: ViewButtonsProps): 
     return (
         <>
             <IconButton title={t('timeline-zoom-out')} icon={MinusIcon} disabled={span >= MAX_SPAN} onPress={() => stepZoom('out')} />
-            {layout.hasSpan && (
-                <SpanLabel testID="timeline-span" $fontSize={13}>{formatDuration(Math.round(span / RECORDS_PER_SECOND))}</SpanLabel>
-            )}
+            {layout.hasSpan && <SpanLabel testID="timeline-span" $fontSize={13}>{formatSpan(span)}</SpanLabel>}
             <IconButton title={t('timeline-zoom-in')} icon={PlusIcon} disabled={span <= MIN_SPAN} onPress={() => stepZoom('in')} />
             {layout.hasFit && <IconButton title={t('timeline-fit')} icon={FitIcon} onPress={fit} />}
             {layout.hasPan && <IconButton title={t('timeline-earlier')} icon={EarlierIcon} onPress={() => pan(-PAN_STEP)} />}
