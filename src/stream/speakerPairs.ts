@@ -1,7 +1,7 @@
 import type { Speaker } from './formats';
 
 /** Left and right speakers that mirror each other, in display order. */
-export const SPEAKER_PAIR_NAMES = ['front', 'wide', 'side', 'rear', 'topFront', 'topMiddle', 'topRear'] as const;
+const SPEAKER_PAIR_NAMES = ['front', 'wide', 'side', 'rear', 'topFront', 'topMiddle', 'topRear'] as const;
 
 export type SpeakerPairName = typeof SPEAKER_PAIR_NAMES[number];
 

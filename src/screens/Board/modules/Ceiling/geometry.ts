@@ -28,6 +28,9 @@ export const SHARE_WIDTH_EM = 3.1;
 const TILE_GAP = 3;
 /** The nominal height speakers are this far to each side, and this far in front and behind, in units of the room. */
 const SPEAKER_OFFSET = 0.5;
+/** Particles keep to the middle of the panel, between the speakers. */
+const PARTICLE_RADIUS_FACTOR = 0.42;
+const GLYPH_SIZE_FACTOR = 1.4;
 const MIN_ASPECT_FOR_SIDE_SUMMARY = 2;
 const MIN_WIDTH_FOR_SIDE_SUMMARY = 200;
 const MIN_HEIGHT_FOR_LEGEND = 220;
@@ -69,8 +72,8 @@ export function layOutCeiling(context: ModuleContext): CeilingLayout {
     const origin = { x: panel.x + panel.width / 2, y: panel.y + panel.height / 2 };
     const horizontalScale = (panel.width - tileWidth) / 2 / SPEAKER_OFFSET;
     const verticalScale = (panel.height - tileHeight) / 2 / SPEAKER_OFFSET;
-    const radius = Math.min(Math.sqrt(panel.width * panel.height) * 0.42, panel.width, panel.height);
-    const glyphSize = getGlyphMetrics(context).glyphSize * 1.4;
+    const radius = Math.min(Math.sqrt(panel.width * panel.height) * PARTICLE_RADIUS_FACTOR, panel.width, panel.height);
+    const glyphSize = getGlyphMetrics(context).glyphSize * GLYPH_SIZE_FACTOR;
 
     const tiles = speakers.map((speaker): Tile => {
         const centre = { x: origin.x + speaker.direction.x * horizontalScale, y: origin.y - speaker.direction.y * verticalScale };

@@ -37,14 +37,15 @@ const MIN_ROW_HEIGHT = 12;
 const MIN_UNLABELLED_ROW_HEIGHT = 4;
 /** Rows move to another column, if there is room for one, before they get lower than this. */
 const PREFERRED_ROW_HEIGHT = 20;
-/** From this height, a row's text goes above its bar, and the bar takes the whole width. */
-const MIN_STACKED_ROW_HEIGHT = 34;
+/** From these heights, a row's text goes above its bar, and the bar takes the whole width. A narrow column needs that sooner. */
+const MIN_STACKED_ROW_HEIGHTS = { narrow: 26, wide: 34 };
+const MIN_WIDE_COLUMN_WIDTH = 260;
 const FIGURE_WIDTH_EM = 3.1;
 const NAME_WIDTH_EM = 5.8;
 
 function layOutStackedRow(cell: Plot, figureFontSize: number): RowLayout {
     const textHeight = Math.ceil(figureFontSize * 1.25);
-    const barHeight = Math.round((cell.height - textHeight) * 0.42);
+    const barHeight = Math.max(7, Math.round((cell.height - textHeight) * 0.42));
     const barY = cell.y + cell.height - barHeight;
     return {
         text: { ...cell, y: barY - textHeight - Math.round(cell.height / 20), height: textHeight },
@@ -104,10 +105,11 @@ export function layOutCorrelation(context: ModuleContext, rowCount: number): Cor
     const cells = layOutCells(context.width, rowsHeight, rowCount, hasLabels ? MIN_ROW_HEIGHT : MIN_UNLABELLED_ROW_HEIGHT);
     const { width: columnWidth, height: rowHeight } = cells[0];
 
-    const isStacked = hasLabels && rowHeight >= MIN_STACKED_ROW_HEIGHT;
-    const isRoomy = rowHeight >= PREFERRED_ROW_HEIGHT && columnWidth >= 260;
-    const nameFontSize = isStacked ? clamp(Math.round(rowHeight / 5), 12, 17) : 11 + Number(isRoomy) * 2;
-    const figureFontSize = isStacked ? clamp(Math.round(rowHeight * 0.3), 13, 40) : nameFontSize;
+    const isWide = columnWidth >= MIN_WIDE_COLUMN_WIDTH;
+    const isStacked = hasLabels && rowHeight >= MIN_STACKED_ROW_HEIGHTS[isWide ? 'wide' : 'narrow'];
+    const inlineFontSize = isWide && rowHeight >= PREFERRED_ROW_HEIGHT ? 13 : 11;
+    const nameFontSize = isStacked ? clamp(Math.round(rowHeight / 5), 12, 17) : inlineFontSize;
+    const figureFontSize = isStacked ? clamp(Math.round(rowHeight * 0.3), 12, 40) : inlineFontSize;
     const figureWidth = Math.ceil(figureFontSize * FIGURE_WIDTH_EM);
     const nameWidth = Math.round(Math.min(nameFontSize * NAME_WIDTH_EM, columnWidth * 0.38));
 

@@ -1,6 +1,6 @@
 import type { Correlation } from '@/dsp/spatial/CorrelationWindow';
-import { type CorrelationReading, defineDownmixCorrelation, definePairCorrelation } from '@/metering/spatial/correlation';
 import type { AnalysisDefinition } from '@/metering/Analysis';
+import { type CorrelationReading, defineDownmixCorrelation, definePairCorrelation } from '@/metering/spatial/correlation';
 import { findSpeakerPairs } from '@/stream/speakerPairs';
 import { clamp } from '@/utility/clamp';
 import { createFigureThrottle, NO_READING } from '../shared/figures';
@@ -11,7 +11,7 @@ import { getCorrelationX, layOutCorrelation, type RowLayout } from './geometry';
 import { getDownmixRows, getRows } from './rows';
 
 const MARKER_HALF_WIDTH = 1;
-const MARKER_OVERHANG = 2;
+const MARKER_OVERHANG = 1;
 
 export function getFigureMark(rowIndex: number): string {
     return `correlation-${rowIndex}`;

@@ -3,7 +3,7 @@ import { findSpeakerPairs, type SpeakerPair } from '@/stream/speakerPairs';
 import type { ModuleContext } from '../types';
 
 /** Sources that are summed and downmixed to stereo: the stems of `group`, or one source when `group` is empty. */
-export interface DownmixRow {
+interface DownmixRow {
     group: string;
     sources: Source[];
 }

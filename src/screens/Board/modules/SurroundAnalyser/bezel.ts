@@ -5,7 +5,7 @@ import type { AnalyserLayout } from './geometry';
 import { canFormImage, getNeighbours } from './neighbours';
 
 /** The phase meter between two neighbouring ear-level speakers. It fills from its middle towards both. */
-export interface BezelSegment {
+interface BezelSegment {
     channels: [number, number];
     /** A tick at the middle. */
     uncorrelatedPath: string;

@@ -1,6 +1,6 @@
 import type { DirectionalSpeaker } from '@/dsp/spatial/directions';
 
-export interface Neighbours {
+interface Neighbours {
     first: DirectionalSpeaker;
     /** The next speaker anticlockwise. A lone speaker is its own neighbour, a full turn away. */
     second: DirectionalSpeaker;

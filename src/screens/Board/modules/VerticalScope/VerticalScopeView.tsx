@@ -23,6 +23,10 @@ const LEVELS = [
     { heightFraction: 1, name: 'room-layer-top' },
 ] as const;
 
+/** Between two level lines. */
+const NOTE_HEIGHT_FRACTION = 0.375;
+const MIN_WIDTH_FOR_NOTE = 120;
+
 export default function VerticalScopeView({ context }: ModuleViewProps): ReactElement {
     const { colours, palette } = useTheme();
     const marks = useMarks(startPainter, context);
@@ -40,6 +44,11 @@ export default function VerticalScopeView({ context }: ModuleViewProps): ReactEl
                     const labelX = x - 5 - 5 * heightFraction;
                     return <ScaleLabel key={name} x={labelX} y={y} anchor="end" fontSize={dome.fontSize}>{t(name)}</ScaleLabel>;
                 })}
+                {!dome.hasHeightSpeakers && context.detail !== 'minimal' && dome.bounds.width >= MIN_WIDTH_FOR_NOTE && (
+                    <ScaleLabel x={dome.origin.x} y={getLevelLine(dome, NOTE_HEIGHT_FRACTION)[0].y} fontSize={dome.fontSize}>
+                        {t('vertical-scope-no-heights')}
+                    </ScaleLabel>
+                )}
                 <SpeakerGlyphs glyphs={createDomeGlyphs(context, dome)} fontSize={dome.fontSize} />
             </Layer>
             <Layer {...dome.bounds}>

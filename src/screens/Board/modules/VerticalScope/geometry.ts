@@ -16,6 +16,7 @@ export interface Dome {
     /** In units of the room: the lowest height speakers, and the top of the outline. */
     topLayerZ: number;
     apexZ: number;
+    hasHeightSpeakers: boolean;
     floorY: number;
     /** Rows of labels under the ear-level speakers. */
     labelRowCount: number;
@@ -43,7 +44,8 @@ export function layOutDome(context: ModuleContext): Dome {
     const { width, height, source } = context;
     const { glyphSize, fontSize, hasLabels } = getGlyphMetrics(context);
     const needsTwoLabelRows = source.speakers.includes('Lrs') && width < MIN_WIDTH_FOR_ONE_LABEL_ROW && height >= MIN_HEIGHT_FOR_TWO_ROWS;
-    const labelRowCount = Number(hasLabels) * (needsTwoLabelRows ? 2 : 1);
+    const neededLabelRowCount = needsTwoLabelRows ? 2 : 1;
+    const labelRowCount = hasLabels ? neededLabelRowCount : 0;
     const sideMargin = hasLabels ? 2.2 * fontSize : 1;
     const bottomMargin = glyphSize + 4 + labelRowCount * (fontSize + 2);
 
@@ -70,6 +72,7 @@ export function layOutDome(context: ModuleContext): Dome {
         verticalScale,
         topLayerZ,
         apexZ,
+        hasHeightSpeakers: heights.length > 0,
         floorY: Math.round(origin.y + verticalScale * FLOOR_DEPTH),
         labelRowCount,
         fontSize,

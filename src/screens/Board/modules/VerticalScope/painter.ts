@@ -3,6 +3,9 @@ import type { StartPainter } from '../types';
 import { createDomeGlyphs } from './domeGlyphs';
 import { layOutDome } from './geometry';
 
+/** The dome is about half an ellipse, so a disc of the same area is smaller than its scales suggest. */
+const DISC_RADIUS_FACTOR = 0.8;
+
 export const startPainter: StartPainter = (context, setMark) => {
     const dome = layOutDome(context);
     const { origin, horizontalScale, verticalScale } = dome;
@@ -11,7 +14,7 @@ export const startPainter: StartPainter = (context, setMark) => {
         horizontalScale,
         verticalScale,
         verticalAxis: 'z',
-        radius: 0.8 * Math.sqrt(horizontalScale * verticalScale),
+        radius: DISC_RADIUS_FACTOR * Math.sqrt(horizontalScale * verticalScale),
         particleSet: 'particles',
     }, createDomeGlyphs(context, dome));
 };

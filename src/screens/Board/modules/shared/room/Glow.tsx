@@ -2,6 +2,7 @@ import { memo, type ReactElement, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { createLayerHint } from '../createLayerHint';
 import type { Marks } from '../useMarks';
 import type { Point } from './shapes';
 
@@ -20,7 +21,7 @@ const FALLOFF = [[0, 0.95], [0.12, 0.7], [0.3, 0.36], [0.5, 0.16], [0.75, 0.04],
 /** A soft gradient loses nothing by being enlarged, so a glow of any size takes little memory. */
 const BITMAP_SIZE = 128;
 
-const styles = StyleSheet.create({ glow: { position: 'absolute', pointerEvents: 'none' } });
+const styles = StyleSheet.create({ glow: { position: 'absolute', pointerEvents: 'none', ...createLayerHint('transform') } });
 
 const Light = memo(({ colour }: { colour: string }): ReactElement => {
     const gradientId = useId();

@@ -1,4 +1,3 @@
-import { clamp } from '@/utility/clamp';
 import { formatCoordinate } from '../pathData';
 import { formatDiscArc } from './shapes';
 
@@ -15,6 +14,7 @@ export const HALO_STAGE = 3;
 export const MAX_SIZE_INDEX = 12;
 
 const MIN_SIZE_INDEX_WITH_HALO = 5;
+const MAX_RADIUS = 5;
 /** A smaller particle is a square, which looks the same and costs a tablet far less to parse and fill. */
 const MIN_DISC_RADIUS = 1.1;
 const MIN_LARGE_SQUARE_RADIUS = 0.75;
@@ -42,7 +42,7 @@ function createShape(radius: number): ParticleShape {
 
 /** Returns the shapes for a view of `viewRadius`, by size index and then by stage. */
 export function createParticleShapes(viewRadius: number): ParticleShape[][] {
-    const largestRadius = clamp(1.7 + viewRadius / 125, 2, 5);
+    const largestRadius = Math.min(2 + viewRadius / 140, MAX_RADIUS);
     return Array.from({ length: MAX_SIZE_INDEX + 1 }, (_value, sizeIndex) => {
         const radius = largestRadius * (0.2 + 0.8 * sizeIndex / MAX_SIZE_INDEX);
         const factors = sizeIndex >= MIN_SIZE_INDEX_WITH_HALO ? STAGE_RADIUS_FACTORS : STAGE_RADIUS_FACTORS.slice(0, HALO_STAGE);
