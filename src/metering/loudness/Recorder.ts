@@ -77,10 +77,6 @@ export class Recorder {
         this.records = new RecordSet(getRecordAt(this.continuousPosition, this.sampleRate));
     }
 
-    canUndoReset(): boolean {
-        return this.recordsBeforeReset !== null;
-    }
-
     undoReset(): void {
         this.records = this.recordsBeforeReset ?? this.records;
         this.recordsBeforeReset = null;

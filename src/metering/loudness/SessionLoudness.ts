@@ -65,14 +65,10 @@ export class SessionLoudness implements LoudnessQueries {
         this.handleRecordChange();
     }
 
-    /** Restores the records as if the last reset had not happened, with everything played since. */
+    /** Restores the records as if the last reset had not happened. Does nothing once ten more minutes have been recorded. */
     undoReset(): void {
         this.recorder?.undoReset();
         this.handleRecordChange();
-    }
-
-    canUndoReset(): boolean {
-        return this.recorder?.canUndoReset() ?? false;
     }
 
     /** Returns every kernel handle and forgets every record. */

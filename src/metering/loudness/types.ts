@@ -107,6 +107,4 @@ export interface LoudnessQueries {
     getDialogueEstimate(sourceId: string): DialogueEstimate | null;
     /** Figures of the first source folded down to 5.1; null when it is no wider than 5.1 or `hasFoldDown` is off. */
     getFoldDownFigures(): ProgrammeFigures | null;
-    /** True from a reset until it is undone or ten more minutes have been recorded. */
-    canUndoReset(): boolean;
 }

@@ -7,7 +7,7 @@ const LEAF_SPAN = NODE_SPANS[0];
 const MAX_STALE_LEAF_COUNT = 4;
 
 /** A summary is a row of non-negative fields, all zero where nothing is stored. */
-export interface SummaryDefinition {
+interface SummaryDefinition {
     fieldCount: number;
     /** The first fields combine by addition, the others by maximum. */
     sumFieldCount: number;

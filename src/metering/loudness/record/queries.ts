@@ -77,11 +77,21 @@ export function listOvers({ store, summaries }: ProgrammeRecord, range: RecordRa
     const ceiling = dbToAmplitude(ceilingDbtp);
     const overs: TruePeakOver[] = [];
     let runEnd = -Infinity;
+    let runPeak = 0;
 
     function addRecord(record: number, peak: number, flags: number): void {
-        const over = { record, truePeak: amplitudeToDb(peak), channel: flags & PEAK_CHANNEL_MASK, isClipped: (flags & IS_CLIPPED) !== 0 };
-        const run = (record === runEnd && overs.pop()) || over;
-        overs.push({ ...(over.truePeak > run.truePeak ? over : run), isClipped: run.isClipped || over.isClipped });
+        if (record !== runEnd) {
+            overs.push({ record, truePeak: -Infinity, channel: 0, isClipped: false });
+            runPeak = 0;
+        }
+        const over = overs[overs.length - 1];
+        if (peak > runPeak) {
+            runPeak = peak;
+            over.record = record;
+            over.truePeak = amplitudeToDb(peak);
+            over.channel = flags & PEAK_CHANNEL_MASK;
+        }
+        over.isClipped ||= (flags & IS_CLIPPED) !== 0;
         runEnd = record + 1;
     }
 

@@ -99,11 +99,10 @@ test('a second reset with nothing recorded between can still be undone', () => {
     expect(fixture.getFigures().measuredSeconds).toBe(1);
 });
 
-test('a reset can be undone until ten more minutes have been recorded', () => {
+test.each([[599, 0], [600, 10]])('after %d s more of recording, an undo leaves the programme starting at record %d', (seconds, start) => {
     fixture.playTone(-23, 0, 1);
     fixture.loudness.reset();
-    fixture.play({}, 1, 600, { frameSampleCount: 2048 });
-    expect(fixture.loudness.canUndoReset()).toBe(true);
-    fixture.play({}, 600, 601);
-    expect(fixture.loudness.canUndoReset()).toBe(false);
+    fixture.play({}, 1, 1 + seconds, { frameSampleCount: 2048 });
+    fixture.loudness.undoReset();
+    expect(fixture.loudness.getExtent('master').start).toBe(start);
 });
