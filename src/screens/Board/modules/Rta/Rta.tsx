@@ -27,10 +27,12 @@ interface BarsProps {
 const COLOURS_NEAR_AMBER: readonly PaletteName[] = ['orange', 'amber', 'yellow', 'lime', 'sand'];
 const READOUT_WIDTH_EM = 11;
 const MIN_WIDTH_FOR_READOUT = 280;
+/** In a shallower plot the bars of an ordinary mix reach the captions. */
+const MIN_HEIGHT_FOR_READOUT = 80;
 
-const Captions = styled(Row)<{ $left: number }>`
+const Captions = styled(Row)<{ $left: number; $top: number }>`
     position: absolute;
-    top: 4px;
+    top: ${({ $top }) => $top}px;
     right: 8px;
     left: ${({ $left }) => $left + 8}px;
     justify-content: space-between;
@@ -73,6 +75,7 @@ export default function Rta({ context }: ModuleViewProps): ReactElement {
         fraction: rtaFraction,
         reference: formatSignedNumber(rtaRefDb),
     });
+    const isShallow = plot.height < MIN_HEIGHT_FOR_READOUT;
     const readoutFontSize = Math.round(clamp(Math.min(plot.height / 20, plot.width / 36), 12, 20));
 
     return (
@@ -87,9 +90,9 @@ export default function Rta({ context }: ModuleViewProps): ReactElement {
                 )}
             </Layer>
             {context.detail !== 'minimal' && (
-                <Captions $left={plot.x}>
+                <Captions $left={plot.x} $top={isShallow ? 0 : 4}>
                     <Caption>{caption}</Caption>
-                    {plot.width >= MIN_WIDTH_FOR_READOUT && (
+                    {!isShallow && plot.width >= MIN_WIDTH_FOR_READOUT && (
                         <LiveText
                             text={marks.get('loudest-band')}
                             label={t('rta-loudest-band')}

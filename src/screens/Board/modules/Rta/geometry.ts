@@ -13,6 +13,7 @@ export interface RtaGeometry {
 const LEVEL_AXIS_WIDTH = 34;
 const FREQUENCY_AXIS_HEIGHT = 18;
 const MIN_LEVEL_SPACING = 22;
+const MAX_LEVEL_DIVISIONS = 14;
 const MIN_FREQUENCY_SPACING = 36;
 
 const THIRD_OCTAVES = getOctaveBands(3);
@@ -47,6 +48,7 @@ export function getFrequencyTicks({ plot, getX }: RtaGeometry, { settings }: Mod
 }
 
 export function getLevelTicks({ plot, getY }: RtaGeometry, { settings }: ModuleContext): AxisTick[] {
-    return getRoundLevels(settings.scaleMinDb, settings.scaleMaxDb, plot.height, MIN_LEVEL_SPACING)
+    const minSpacing = Math.max(MIN_LEVEL_SPACING, plot.height / MAX_LEVEL_DIVISIONS);
+    return getRoundLevels(settings.scaleMinDb, settings.scaleMaxDb, plot.height, minSpacing)
         .map((levelDb) => ({ position: getY(levelDb), label: formatSignedNumber(levelDb) }));
 }
