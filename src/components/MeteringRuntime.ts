@@ -4,7 +4,7 @@ import { useAppSelector } from '@/store';
 import useMeasurementOptions from '@/store/loudness/useMeasurementOptions';
 import { selectDisplayedSources } from '@/store/stems/selectors';
 import { useConnectionManager, useEngine, useServices } from '@/utility/services';
-import useAnimationFrames from '@/utility/useAnimationFrames';
+import useDisplayFrames from '@/utility/useDisplayFrames';
 
 /** Suspension kills sockets, so the stream is closed in the background and reopened when the app is active again. */
 function useConnectionLifecycle(): void {
@@ -46,6 +46,6 @@ export default function MeteringRuntime(): null {
     useMeasurementOptions();
     useNudges();
     useScreenAwake();
-    useAnimationFrames(() => connectionManager.deliverReadings());
+    useDisplayFrames(() => connectionManager.deliverReadings());
     return null;
 }

@@ -23,8 +23,11 @@ export type SourceState =
     /** Someone at the desk has yet to allow this tablet. */
     | { status: 'waiting' }
     | { status: 'full' }
-    /** `session` is null until the sender has described one. `isIdle`: heartbeats arrive but the host processes no audio. */
-    | { status: 'live'; session: Session | null; isIdle: boolean }
+    /**
+     * `session` is null until the sender has described one. `isIdle`: heartbeats arrive but the host processes no audio.
+     * `isBehind`: audio is queued at the sender, so the meters are late.
+     */
+    | { status: 'live'; session: Session | null; isIdle: boolean; isBehind: boolean }
     /** The connection was live and is being retried every 2 s. */
     | { status: 'lost' }
     /** The peer is not a sender that this version can read. Not retried. */

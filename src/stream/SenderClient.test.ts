@@ -47,8 +47,8 @@ afterEach(() => jest.useRealTimers());
 test('a handshake passes through connecting to live', () => {
     expect(startLiveClient().states).toEqual([
         { status: 'connecting', hasFailed: false },
-        { status: 'live', session: null, isIdle: false },
-        { status: 'live', session, isIdle: false },
+        { status: 'live', session: null, isIdle: false, isBehind: false },
+        { status: 'live', session, isIdle: false, isBehind: false },
     ]);
 });
 
@@ -92,13 +92,28 @@ test('heartbeats keep an idle sender live', () => {
         jest.advanceTimersByTime(500);
         sockets[0].receive(encodeControl({ type: 'heartbeat', isIdle: true }));
     }
-    expect(states.slice(3)).toEqual([{ status: 'live', session, isIdle: true }]);
+    expect(states.slice(3)).toEqual([{ status: 'live', session, isIdle: true, isBehind: false }]);
+});
+
+test('an idle host with audio still queued is not an idle stream', () => {
+    const { sockets, states } = startLiveClient();
+    sockets[0].receive(encodeControl({ type: 'heartbeat', isIdle: true, backlog: 480 }));
+    expect(states.at(-1).isIdle).toBe(false);
+});
+
+test('the client is behind from a large backlog until none is left', () => {
+    const { sockets, states } = startLiveClient();
+    const isBehindAfterEach = [480, 48000, 480, 0].map((backlog) => {
+        sockets[0].receive(encodeControl({ type: 'heartbeat', isIdle: false, backlog }));
+        return states.at(-1).isBehind;
+    });
+    expect(isBehindAfterEach).toEqual([false, true, true, false]);
 });
 
 test('a frame ends the idle state', () => {
     const { sockets, states } = startLiveClient();
     sockets[0].receive(encodeControl({ type: 'heartbeat', isIdle: true }), encodeFrame(0));
-    expect(states.at(-1)).toEqual({ status: 'live', session, isIdle: false });
+    expect(states.at(-1)).toEqual({ status: 'live', session, isIdle: false, isBehind: false });
 });
 
 test('256 KiB is acknowledged without waiting for the timer', () => {

@@ -11,6 +11,8 @@ import type { StreamCursor } from './wire/receiverMessages';
 import type { SenderMessage } from './wire/senderMessages';
 
 const RETRY_INTERVAL_MS = 2000;
+/** A quarter of a second at 48 kHz. A smaller backlog is ordinary network jitter. */
+const BEHIND_SAMPLE_COUNT = 12000;
 
 interface SenderClientOptions {
     kernels: Kernels;
@@ -21,6 +23,7 @@ interface SenderClientOptions {
     expectedSenderId?: string;
 }
 
+type Heartbeat = Extract<SenderMessage, { type: 'heartbeat' }>;
 type LiveState = Extract<SourceState, { status: 'live' }>;
 
 /** The live audio source: dials one sender, and keeps dialling and resuming its stream until it is stopped. */
@@ -117,7 +120,7 @@ export class SenderClient implements AudioSource {
             case 'accepted':
                 this.senderId = message.senderId;
                 this.cursor = { streamId: message.streamId, sequence: message.sequence };
-                this.setState({ status: 'live', session: this.session, isIdle: false });
+                this.setState({ status: 'live', session: this.session, isIdle: false, isBehind: false });
                 break;
             case 'waiting':
                 this.setState({ status: 'waiting' });
@@ -139,10 +142,19 @@ export class SenderClient implements AudioSource {
         if (message.type === 'session') {
             this.session = message.session;
             this.setState({ ...state, session: message.session });
-        } else if (message.type !== 'heartbeat') {
+        } else if (message.type === 'heartbeat') {
+            this.handleHeartbeat(message, state);
+        } else {
             throw new ProtocolError(`A "${message.type}" message arrived after the handshake.`);
-        } else if (message.isIdle !== state.isIdle) {
-            this.setState({ ...state, isIdle: message.isIdle });
+        }
+    }
+
+    private handleHeartbeat({ isIdle: isHostIdle, backlog = 0 }: Heartbeat, state: LiveState): void {
+        // A heartbeat overtakes queued audio, so the stream is idle only once that has arrived too.
+        const isIdle = isHostIdle && backlog === 0;
+        const isBehind = backlog > (state.isBehind ? 0 : BEHIND_SAMPLE_COUNT);
+        if (isIdle !== state.isIdle || isBehind !== state.isBehind) {
+            this.setState({ ...state, isIdle, isBehind });
         }
     }
 

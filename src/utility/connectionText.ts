@@ -27,7 +27,7 @@ export function describeLink(link: SourceState, target: SenderTarget): LinkDescr
         case 'connecting':
             return link.hasFailed ? describeProblem('unreachable', target) : { status: t('link-connecting'), colour: 'textSecondary' };
         case 'live':
-            return { status: t('link-connected'), colour: 'pass' };
+            return link.isBehind ? { status: t('link-behind'), colour: 'warning' } : { status: t('link-connected'), colour: 'pass' };
         case 'lost':
             return { status: t('link-lost'), colour: 'warning', problem: { title: t('link-lost-title') } };
         default:

@@ -152,8 +152,11 @@ export class SenderServer {
 
     private sendHeartbeats(): void {
         const isIdle = performance.now() - this.lastFrameTimeMs >= IDLE_THRESHOLD_MS;
-        for (const connection of [...this.waiting.keys(), ...this.seats.map((seat) => seat.connection)]) {
+        for (const connection of this.waiting.keys()) {
             connection.sendControl({ type: 'heartbeat', isIdle });
+        }
+        for (const { connection, unsentSampleCount } of this.seats) {
+            connection.sendControl({ type: 'heartbeat', isIdle, backlog: unsentSampleCount });
         }
         this.connections.forEach((connection) => connection.pollTimeout());
     }

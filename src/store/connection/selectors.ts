@@ -4,3 +4,7 @@ import type { RootState } from '..';
 export function selectIsFrozen({ connection }: RootState): boolean {
     return !connection.isDemo && connection.session !== null && connection.link.status !== 'live';
 }
+
+export function selectIsBehind({ connection: { link } }: RootState): boolean {
+    return link.status === 'live' && link.isBehind;
+}

@@ -7,7 +7,7 @@ import { useAppSelector } from '@/store';
 import { selectIsFrozen } from '@/store/connection/selectors';
 import { useEngine } from '@/utility/services';
 import { formatTimecode } from '@/utility/timecode';
-import useAnimationFrames from '@/utility/useAnimationFrames';
+import useDisplayFrames from '@/utility/useDisplayFrames';
 
 const NO_TIMECODE = '––:––:––:––';
 const WIDTH_EM = 6.3;
@@ -19,7 +19,7 @@ export default function Timecode({ fontSize }: { fontSize: number }): ReactEleme
     const text = useSharedValue<string | number>(NO_TIMECODE);
     const latestText = useRef(NO_TIMECODE);
 
-    useAnimationFrames(() => {
+    useDisplayFrames(() => {
         const timecode = engine?.session ? formatTimecode(engine.position, engine.session) : NO_TIMECODE;
         if (timecode !== latestText.current) {
             latestText.current = timecode;
