@@ -50,6 +50,6 @@ export default defineConfig(({ mode }) => {
             include: ['react/jsx-runtime', 'react/jsx-dev-runtime'],
             rolldownOptions: { resolve: { extensions: EXTENSIONS }, transform: { define } },
         },
-        build: { outDir: '../build/page', emptyOutDir: true, chunkSizeWarningLimit: 4096 },
+        build: { outDir: '../build/page', emptyOutDir: true, chunkSizeWarningLimit: 4096, minify: mode === 'production' },
     };
 });

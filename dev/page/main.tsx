@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import App from '@/components/App';
 import { interpretedKernels } from '@/dsp/interpretedKernels';
 import type { PlatformServices } from '@/utility/PlatformServices';
@@ -25,4 +26,6 @@ const services: PlatformServices = {
     shareText: downloadText,
 };
 
+// Hides inactive tabs from the keyboard, as is the default on a tablet.
+enableScreens();
 createRoot(document.getElementById('root')!).render(<App services={services} />);

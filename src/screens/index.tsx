@@ -63,7 +63,7 @@ export default function Tabs(): ReactElement {
     };
 
     return (
-        <Tab.Navigator layout={renderWindow} screenOptions={screenOptions}>
+        <Tab.Navigator detachInactiveScreens layout={renderWindow} screenOptions={screenOptions}>
             <Tab.Screen name="Board" component={Board} options={getTabOptions('tab-board', BoardIcon)} />
             <Tab.Screen name="Sources" component={Sources} options={getTabOptions('tab-sources', SourcesIcon)} />
             <Tab.Screen name="Layouts" component={Layouts} options={getTabOptions('tab-layouts', LayoutsIcon)} />

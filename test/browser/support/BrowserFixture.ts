@@ -8,6 +8,8 @@ import type { SenderAddress } from '@/stream/socket';
 import { attachRelay } from '../../../dev/server/relay';
 import { SenderList } from '../../../dev/server/SenderList';
 import { startStandIn } from '../../stand-in';
+import { kernels } from '../../support/kernels';
+import { createSixStemProgramme } from '../../support/sixStemProgramme';
 
 export interface AppOptions {
     /** localStorage entries for the first launch. A reload keeps what the app has stored since. */
@@ -48,6 +50,13 @@ export class BrowserFixture {
         this.cleanups.push(() => standIn.close());
         this.addSender(standIn.address, { isDiscoverable });
         return standIn;
+    }
+
+    /** Starts a sender that plays the synthesised 7.1.4 master and its six stems. */
+    startProgrammeSender() {
+        const programme = createSixStemProgramme(kernels);
+        this.cleanups.push(() => programme.dispose());
+        return this.startSender({ name: 'Stage 1', programme, sources: [...programme.session.sources] });
     }
 
     /** Opens the app in a new browser profile. */
