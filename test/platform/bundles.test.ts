@@ -14,7 +14,8 @@ describe.each(['ios', 'android'])('the release bundle for %s', (platform) => {
             'react-native', 'bundle', '--platform', platform, '--dev', 'false', '--minify', 'false', '--entry-file', 'index.js',
             '--bundle-output', bundleFile, '--sourcemap-output', `${bundleFile}.map`,
         ]);
-        sources = JSON.parse(readText(`${bundleFile}.map`)).sources.map((file) => path.relative(ROOT, file));
+        const { sections } = JSON.parse(readText(`${bundleFile}.map`));
+        sources = sections.flatMap(({ map }) => map.sources).map((file) => path.relative(ROOT, file));
     }, BUNDLE_TIMEOUT_MS);
 
     test('compiles with hermesc', () => {

@@ -5,8 +5,10 @@ import { DEFAULT_MODULE_SETTINGS } from '@/store/board/defaults';
 import type { ModuleSettings } from '@/store/board/types';
 import { PAINTERS } from '../../bench/workload/painters';
 
+type MarkListener = (moduleType: string, value: MarkValue) => void;
+
 /** Runs every type of module on the first source of `engine`, and with them every analysis. */
-export function startEveryModule(engine: MeterEngine, onMark: (type: string, value: MarkValue) => void, settings: Partial<ModuleSettings> = {}) {
+export function startEveryModule(engine: MeterEngine, onMark: MarkListener, settings: Partial<ModuleSettings> = {}) {
     const session = engine.session!;
     const sources = session.sources.map((source) => ({ ...source, colourIdx: 0, delayMs: 0 }));
     const context: ModuleContext = {

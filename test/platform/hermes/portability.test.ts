@@ -5,8 +5,11 @@ import { transformSync } from 'esbuild';
 import { listFiles, readText } from '../support/files';
 import { runOnHermes } from './runOnHermes';
 
-/** Standard methods that tsconfig.json's `lib` admits and that React Native's Hermes lacks. */
-const MISSING_METHODS = ['toSorted'];
+/** Standard members that tsconfig.json's `lib` admits and that React Native's Hermes lacks. */
+const MISSING_MEMBERS = ['toSorted', 'DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'];
+
+/** React Native builds Hermes with `Intl`, and npm's Hermes has none. */
+const TABLET_ONLY_GLOBALS = ['Intl'];
 
 const sources = [...listFiles('src', /\.tsx?$/), ...listFiles('native', /\.ts$/)]
     .filter((file) => !/\.(test|d)\.tsx?$/.test(file))
@@ -24,7 +27,7 @@ function listFreeVariables(code) {
 }
 
 test('shipped code uses only globals that a tablet has', async () => {
-    const available = JSON.parse(await runOnHermes(path.join(__dirname, 'listGlobals.hermes.ts')));
+    const available = JSON.parse(await runOnHermes(path.join(__dirname, 'listGlobals.hermes.ts'))).concat(TABLET_ONLY_GLOBALS);
 
     const unavailable = sources.flatMap(({ file, code }) => (
         listFreeVariables(code).filter((name) => !available.includes(name)).map((name) => `${name} in ${file}`)
@@ -33,6 +36,6 @@ test('shipped code uses only globals that a tablet has', async () => {
     expect(unavailable).toEqual([]);
 });
 
-test.each(MISSING_METHODS)('shipped code does not call %s', (method) => {
-    expect(sources.filter(({ code }) => code.includes(`.${method}(`)).map(({ file }) => file)).toEqual([]);
+test.each(MISSING_MEMBERS)('shipped code does not call %s', (member) => {
+    expect(sources.filter(({ code }) => code.includes(`.${member}(`)).map(({ file }) => file)).toEqual([]);
 });
