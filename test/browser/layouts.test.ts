@@ -57,7 +57,8 @@ test('acceptance 7: an update keeps a factory layout that was saved over, and re
     }));
     await relaunchOnLayouts(page);
 
-    await waitForStoredLayouts(page, expect.arrayContaining([expect.objectContaining({ name: LAYOUT_2.name, factoryVersion: LAYOUT_2.version })]));
+    const updatedLayout = expect.objectContaining({ name: LAYOUT_2.name, factoryVersion: LAYOUT_2.version });
+    await waitForStoredLayouts(page, expect.arrayContaining([updatedLayout]));
     expect(await getCard(page, LAYOUT_1.name).innerText()).toMatch(/1 module.*Modified/s);
 });
 

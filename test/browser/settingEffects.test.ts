@@ -43,9 +43,9 @@ const VIEWPORT = { width: 1448, height: 1200 };
 const MODULES_PER_ROW = 6;
 const MIN_VISIBLE_PIXEL_COUNT = 8;
 
-/** A level that has just dropped, so that fall times, RMS windows and peak hold all show. */
-const AUDIO_SECONDS = 3.5;
-const DROP_SECONDS = 3.3;
+const AUDIO_SECONDS = 0.8;
+/** The level drops just before the end, so that fall times, RMS windows and peak hold all show. */
+const DROP_SECONDS = 0.6;
 const bass = createTone(80, -14);
 
 function createChannelSignal(seed) {
@@ -67,10 +67,12 @@ async function countDifferentPixels({ png, boxes }) {
     const [baseline, ...pictures] = boxes.map(({ x, y, width, height }) => context.getImageData(x, y, width, height).data);
 
     return pictures.map((picture) => {
+        const isDifferent = (offset) => Math.abs(picture[offset] - baseline[offset]) >= MIN_CHANNEL_DIFFERENCE;
         let pixelCount = 0;
         for (let offset = 0; offset < baseline.length; offset += 4) {
-            const differences = [0, 1, 2].map((channel) => Math.abs(picture[offset + channel] - baseline[offset + channel]));
-            pixelCount += Math.max(...differences) >= MIN_CHANNEL_DIFFERENCE ? 1 : 0;
+            if (isDifferent(offset) || isDifferent(offset + 1) || isDifferent(offset + 2)) {
+                pixelCount += 1;
+            }
         }
         return pixelCount;
     });
@@ -100,7 +102,8 @@ async function openSideBySide(type, settingsList) {
 
 test.each(Object.entries(loadModuleDefinitions()))('every setting visibly changes its module: %s', async (type, definition) => {
     const baseline = { ...definition.defaultSettings, bridgeSources: 'input' };
-    const changes = [...COMMON_SETTINGS, ...definition.settings].flatMap((name) => CHANGED_VALUES[name].map((value) => ({ [name]: value })));
+    const settingNames = [...COMMON_SETTINGS, ...definition.settings];
+    const changes = settingNames.flatMap((name) => CHANGED_VALUES[name].map((value) => ({ [name]: value })));
     // The control shows that equal settings give equal pictures.
     const control = {};
     const cases = [...changes, control];
@@ -108,7 +111,8 @@ test.each(Object.entries(loadModuleDefinitions()))('every setting visibly change
 
     await retryAssertion(async () => {
         const boxes = await measureModules(page, type);
-        const png = (await page.screenshot()).toString('base64');
+        const clip = { x: 0, y: 0, width: VIEWPORT.width, height: boxes.at(-1).bottom };
+        const png = (await page.screenshot({ clip })).toString('base64');
         const pixelCounts = await page.evaluate(countDifferentPixels, { png, boxes });
         expect(cases.filter((_change, index) => pixelCounts[index] < MIN_VISIBLE_PIXEL_COUNT)).toEqual([control]);
     });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { PALETTE_NAMES } from '@/utility/palette';
 import { type ModuleSettings, READOUTS, type Zone } from './types';
 
-export const MAX_LABEL_LENGTH = 24;
+const MAX_LABEL_LENGTH = 24;
 const ZONE_COUNT = 5;
 
 export const levelDbSchema = z.number().min(-120).max(20);

@@ -13,7 +13,9 @@ test('a missing factory layout is inserted', () => {
 });
 
 test('an unmodified older layout is replaced, and keeps its id', () => {
-    expect(applyFactoryCheck([INSTALLED], [VERSION_2])).toMatchObject([{ id: INSTALLED.id, factoryVersion: 2, modules: VERSION_2.modules }]);
+    expect(applyFactoryCheck([INSTALLED], [VERSION_2])).toMatchObject([
+        { id: INSTALLED.id, factoryVersion: 2, modules: VERSION_2.modules },
+    ]);
 });
 
 test('a modified older layout is left untouched', () => {

@@ -19,7 +19,8 @@ function replaceAtPath(value, [name, ...remainingPath], replacement) {
     if (name === undefined) {
         return replacement;
     }
-    return Object.assign(Array.isArray(value) ? [...value] : { ...value }, { [name]: replaceAtPath(value[name], remainingPath, replacement) });
+    const copy = Array.isArray(value) ? [...value] : { ...value };
+    return Object.assign(copy, { [name]: replaceAtPath(value[name], remainingPath, replacement) });
 }
 
 async function expectLaunchToSurvive(damagedKey, damagedText) {

@@ -49,7 +49,7 @@ export interface PersistedSlices {
     layouts: Layout[];
 }
 
-export interface StateRecord {
+interface StateRecord {
     name: string;
     /** The object in the store. Its identity changes whenever the record does. */
     value: unknown;

@@ -3,7 +3,7 @@ import type { BoardModule, GridRect, GridSize } from '@/store/board/types';
 import { clamp } from '@/utility/clamp';
 import { findFreeRects } from './freeSpace';
 
-export type GetMinimumSize = (type: string) => GridSize;
+type GetMinimumSize = (type: string) => GridSize;
 
 export const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
 export type Corner = typeof CORNERS[number];

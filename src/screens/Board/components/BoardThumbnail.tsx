@@ -21,6 +21,8 @@ const MAX_PICTOGRAM_WIDTH = 66;
 
 const Container = styled.View`
     align-self: center;
+    border-radius: 6px;
+    background-color: ${({ theme }) => theme.colours.plot};
     pointer-events: none;
 `;
 
@@ -31,7 +33,7 @@ const Tile = styled.View<{ $colour: string; $isSelected: boolean }>`
     border-radius: 4px;
     border-width: ${({ $isSelected }) => ($isSelected ? 2 : 0)}px;
     border-color: ${({ theme }) => theme.colours.accent};
-    background-color: ${({ $colour }) => applyOpacity($colour, 0.1)};
+    background-color: ${({ $colour }) => applyOpacity($colour, 0.14)};
 `;
 
 /** A board in miniature: each module as its pictogram, in its colour. */

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import styled from 'styled-components/native';
@@ -14,6 +14,7 @@ import GridLines from './GridLines';
 import ModuleTile, { type TileMode } from './ModuleTile';
 import { getMinimumSize } from './moduleTypes';
 import useBoardDrag from './useBoardDrag';
+import useRevealModules from './useRevealModules';
 
 interface ModuleGridProps {
     viewport: Size;
@@ -54,16 +55,10 @@ export default function ModuleGrid({ viewport, onTapModule, onRemoveModule }: Mo
     // The content does not shrink during a drag, because that would scroll it under the pointer.
     const height = Math.max(viewport.height, getContentHeight(drag ? [...frames, ...savedFrames] : frames));
 
-    const measuredModuleCount = useRef(modules.length);
-    const revealAddedModule = (): void => {
-        if (board.isEditing && !drag && modules.length > measuredModuleCount.current) {
-            scrollRef.current?.scrollToEnd();
-        }
-        measuredModuleCount.current = modules.length;
-    };
+    useRevealModules(scrollRef, frames);
 
     return (
-        <Animated.ScrollView ref={scrollRef} alwaysBounceVertical={false} testID="board" onContentSizeChange={revealAddedModule}>
+        <Animated.ScrollView ref={scrollRef} alwaysBounceVertical={false} testID="board">
             <View style={{ height }}>
                 {board.isEditing && <GridLines cell={cell} rowCount={countRows(modules)} />}
                 {draggedIndex >= 0 && <LandingPreview style={frames[draggedIndex]} testID="landing-preview" />}
