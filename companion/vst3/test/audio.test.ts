@@ -1,4 +1,5 @@
 import { CHANNEL_CLIPPED, CHANNEL_SILENT } from '@/dsp/kernels/limits';
+import { connectReceiver } from '../../../test/protocol/TestReceiver';
 import { waitUntil } from '../../../test/support/waitUntil';
 import { createUnlabelledArrangement, SURROUND_7_1_4 } from './support/arrangements';
 import { connectToMaster, countWrongSamples } from './support/clients';
@@ -89,6 +90,16 @@ describe('an offline bounce', () => {
         const frames = (await recordBounce(48001)).slice(0, -1);
         expect(sumField(frames, 'sampleCount')).toBe(48001);
         expect(countWrongSamples(frames)).toBe(0);
+    });
+
+    it('is reported as a backlog to a receiver that has not kept up', async () => {
+        const host = new TestHost();
+        await host.addMaster({ arrangement: SURROUND_7_1_4 });
+        const receiver = await connectReceiver(await host.waitForAddress(), 'tablet');
+        receiver.ackMode = 'frozen';
+        await host.runCommand('renderOffline', { sampleCount: 80000 });
+        await waitUntil(() => receiver.sampleCount > 0 && receiver.messages.at(-1).isIdle && receiver.messages.at(-1).backlog > 0);
+        expect(receiver.messages.at(-1).backlog).toBe(80000 - receiver.sampleCount);
     });
 
     it('has every sample either intact or in an announced gap when it outruns the receiver', async () => {

@@ -24,7 +24,8 @@ void Server::pollReceivers(bool isIdle) {
             queueFrames(receiver);
         }
         if ((receiver.seat || receiver.isWaiting) && Clock::now() - receiver.lastHeartbeatTime >= HEARTBEAT_INTERVAL) {
-            receiver.connection.queueMessage(encodeHeartbeat(isIdle));
+            const std::int64_t backlog = receiver.seat ? history_.getEndSequence() - receiver.cursor : 0;
+            receiver.connection.queueMessage(encodeHeartbeat(isIdle, backlog));
             receiver.lastHeartbeatTime = Clock::now();
         }
         receiver.connection.writeOutput();

@@ -8,7 +8,7 @@ namespace cupola {
 
 namespace {
 
-constexpr double FULL_SCALE = 8388608;
+constexpr std::int32_t FULL_SCALE = 8388608;
 constexpr int BYTES_PER_SAMPLE = 3;
 constexpr std::uint8_t FLAG_SILENT = 1;
 constexpr std::uint8_t FLAG_CLIPPED = 2;
@@ -17,7 +17,9 @@ std::int32_t quantiseSample(float sample) {
     if (std::isnan(sample)) {
         return 0;
     }
-    return static_cast<std::int32_t>(std::floor(std::clamp(sample * FULL_SCALE + 0.5, -FULL_SCALE, FULL_SCALE - 1)));
+    // Shifted to be positive, so that the conversion rounds down without a call to floor.
+    const double shifted = std::clamp(double{sample} * FULL_SCALE + FULL_SCALE + 0.5, 0.0, 2.0 * FULL_SCALE - 1);
+    return static_cast<std::int32_t>(shifted) - FULL_SCALE;
 }
 
 }

@@ -39,6 +39,6 @@ Bytes encodeWaiting(const Session& session);
 Bytes encodeFull(const Session& session);
 Bytes encodeAccepted(const Session& session, const StreamCursor& cursor);
 Bytes encodeSession(const Session& session);
-Bytes encodeHeartbeat(bool isIdle);
+Bytes encodeHeartbeat(bool isIdle, std::int64_t backlog);
 
 }

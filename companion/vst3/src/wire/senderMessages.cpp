@@ -71,8 +71,8 @@ Bytes encodeSession(const Session& session) {
     });
 }
 
-Bytes encodeHeartbeat(bool isIdle) {
-    return encodeControl({{"type", "heartbeat"}, {"isIdle", isIdle}});
+Bytes encodeHeartbeat(bool isIdle, std::int64_t backlog) {
+    return encodeControl({{"type", "heartbeat"}, {"isIdle", isIdle}, {"backlog", backlog}});
 }
 
 }
