@@ -15,6 +15,8 @@ interface ScaleLabelProps {
 
 /** Half of Inter's cap height, in em. */
 const BASELINE_OFFSET = 0.364;
+/** On iOS, react-native-svg chooses the face by weight, even when `fontFamily` names one. */
+const MEDIUM_FONT_WEIGHT = '500';
 
 /** Static text inside a Layer. */
 export default function ScaleLabel({ x, y, anchor = 'middle', fontSize = 11, fill, children }: ScaleLabelProps): ReactElement {
@@ -25,6 +27,7 @@ export default function ScaleLabel({ x, y, anchor = 'middle', fontSize = 11, fil
             y={y + fontSize * BASELINE_OFFSET}
             textAnchor={anchor}
             fontFamily={FONTS.medium}
+            fontWeight={MEDIUM_FONT_WEIGHT}
             fontSize={fontSize}
             fill={fill ?? colours.textSecondary}
         >

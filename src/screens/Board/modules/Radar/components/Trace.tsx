@@ -4,6 +4,7 @@ import { useTheme } from 'styled-components/native';
 import Layer from '../../shared/Layer';
 import LivePath from '../../shared/LivePath';
 import { createLoudnessScale } from '../../shared/loudness/scale';
+import { TRACE_STROKE } from '../../shared/loudness/traceStroke';
 import { getZoneColours, renderZoneStops } from '../../shared/loudness/zoneStops';
 import type { Marks } from '../../shared/useMarks';
 import type { ModuleContext } from '../../types';
@@ -40,14 +41,7 @@ export default function Trace({ context, geometry, marks }: TraceProps): ReactEl
                         {renderZoneStops({ ...zones, floorOpacity: 0.2, opacity: 1 })}
                     </RadialGradient>
                 </Defs>
-                <LivePath
-                    marks={marks}
-                    name="history"
-                    fill={`url(#${id}area)`}
-                    stroke={`url(#${id}edge)`}
-                    strokeWidth={1.5}
-                    strokeLinejoin="round"
-                />
+                <LivePath marks={marks} name="history" fill={`url(#${id}area)`} stroke={`url(#${id}edge)`} {...TRACE_STROKE} />
                 <LivePath marks={marks} name="rim-normal" fill={zoneColours.normal} />
                 <LivePath marks={marks} name="rim-warning" fill={zoneColours.warning} />
                 <LivePath marks={marks} name="rim-danger" fill={zoneColours.danger} />

@@ -5,6 +5,7 @@ import { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import Layer from '../../shared/Layer';
 import LivePath from '../../shared/LivePath';
+import { TRACE_STROKE } from '../../shared/loudness/traceStroke';
 import type { Marks } from '../../shared/useMarks';
 import type { ModuleContext } from '../../types';
 import type { TimelineGeometry } from '../geometry';
@@ -42,14 +43,7 @@ function Tile({ slot, width, context, geometry: { plotHeight, loudnessHeight }, 
                     </Pattern>
                 </Defs>
                 <LivePath marks={marks} name={`area-${slot}`} fill={`url(#${id}area)`} />
-                <LivePath
-                    marks={marks}
-                    name={`trace-${slot}`}
-                    fill={tracePaint}
-                    stroke={tracePaint}
-                    strokeWidth={1.5}
-                    strokeLinejoin="round"
-                />
+                <LivePath marks={marks} name={`trace-${slot}`} fill={tracePaint} stroke={tracePaint} {...TRACE_STROKE} />
                 <LivePath marks={marks} name={`peaks-${slot}`} fill={colours.gridStrong} />
                 <LivePath marks={marks} name={`overs-${slot}`} fill={colours.danger} />
                 <LivePath marks={marks} name={`gaps-${slot}`} fill={`url(#${id}hatch)`} />
