@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { applyOpacity, type ColourRole, FONTS } from './theme';
+import { applyOpacity, type ColourRole, FONTS, MAX_FONT_SCALE } from './theme';
 import { Text } from './Typography';
 
 interface BadgeProps {
@@ -23,7 +23,7 @@ const BadgeText = styled(Text)`
 export default function Badge({ title, colour = 'textSecondary', testID }: BadgeProps): ReactElement {
     return (
         <Container $colour={colour} testID={testID}>
-            <BadgeText $colour={colour} numberOfLines={1}>{title}</BadgeText>
+            <BadgeText $colour={colour} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>{title}</BadgeText>
         </Container>
     );
 }

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import ErrorMessage from './ErrorMessage';
 import { Column } from './Layout';
 import { Caption } from './Typography';
 
@@ -14,7 +15,7 @@ export default function Field({ label, hint, error, children }: PropsWithChildre
         <Column $gap={6}>
             <Caption>{label}</Caption>
             {children}
-            {error ? <Caption $colour="danger" role="alert">{error}</Caption> : null}
+            {error ? <ErrorMessage>{error}</ErrorMessage> : null}
             {hint && !error ? <Caption>{hint}</Caption> : null}
         </Column>
     );

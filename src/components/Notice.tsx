@@ -6,6 +6,7 @@ import Icon from './Icon';
 import { Fill, Row } from './Layout';
 import { applyOpacity, CORNER_RADIUS, TOUCH_TARGET } from './theme';
 import { Caption, Label } from './Typography';
+import useAnnouncement from './useAnnouncement';
 
 type NoticeColour = 'accent' | 'warning' | 'danger';
 
@@ -24,6 +25,7 @@ const Container = styled(Row)<{ $colour: NoticeColour }>`
 
 /** A tinted message that stays while its cause lasts. The children are its buttons. */
 export default function Notice({ title, description, colour = 'warning', children }: PropsWithChildren<NoticeProps>): ReactElement {
+    useAnnouncement(title);
     return (
         <Container $gap={12} $colour={colour} role="alert">
             <Icon source={colour === 'accent' ? InfoIcon : WarningIcon} colour={colour} />

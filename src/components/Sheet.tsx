@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import CloseIcon from '@/assets/icons/close.svg';
 import { t } from '@/localisation';
@@ -27,11 +27,11 @@ const Scrim = styled.KeyboardAvoidingView`
     background-color: ${({ theme }) => applyOpacity(theme.colours.scrim, 0.6)};
 `;
 
-const SafeArea = styled.View<{ $isCompact: boolean; $top: number; $bottom: number }>`
+const SafeArea = styled.View<{ $isCompact: boolean; $insets: EdgeInsets }>`
     flex: 1;
     align-items: center;
     justify-content: ${({ $isCompact }) => ($isCompact ? 'flex-end' : 'center')};
-    margin: ${({ $top }) => $top}px 0px ${({ $bottom }) => $bottom}px;
+    margin: ${({ $insets: { top, right, bottom, left } }) => `${top}px ${right}px ${bottom}px ${left}px`};
     padding: ${({ $isCompact }) => ($isCompact ? '16px 0px 0px' : '24px')};
 `;
 
@@ -82,7 +82,7 @@ export default function Sheet({ title, onClose, footer, aside, maxWidth = 600, c
         >
             <GestureHandlerRootView>
                 <Scrim behavior="padding">
-                    <SafeArea $isCompact={isCompact} $top={insets.top} $bottom={insets.bottom}>
+                    <SafeArea $isCompact={isCompact} $insets={insets}>
                         <Panel $maxWidth={maxWidth}>
                             <TitleBar>
                                 <Fill><Heading numberOfLines={1}>{title}</Heading></Fill>

@@ -5,6 +5,8 @@ export const CORNER_RADIUS = 8;
 export const TOUCH_TARGET = 44;
 /** Windows narrower than this get the one-column layouts. */
 export const COMPACT_WIDTH = 700;
+/** Limits the system's text size, which reaches 3.5 times on iOS, where text has a fixed space. */
+export const MAX_FONT_SCALE = 1.5;
 
 const DARK_COLOURS = {
     background: '#0B0D10',

@@ -1,6 +1,7 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigationState } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import BoardIcon from '@/assets/icons/board.svg';
@@ -8,7 +9,6 @@ import LayoutsIcon from '@/assets/icons/layouts.svg';
 import SourcesIcon from '@/assets/icons/sources.svg';
 import StandardsIcon from '@/assets/icons/standards.svg';
 import Icon, { type IconSource } from '@/components/Icon';
-import { Fill } from '@/components/Layout';
 import { FONTS } from '@/components/theme';
 import { type MessageKey, t } from '@/localisation';
 import Board from './Board';
@@ -30,6 +30,10 @@ const Window = styled(SafeAreaView)`
     background-color: ${({ theme }) => theme.colours.background};
 `;
 
+const Main = styled.KeyboardAvoidingView`
+    flex: 1;
+`;
+
 function getTabOptions(title: MessageKey, icon: IconSource): BottomTabNavigationOptions {
     return {
         title: t(title),
@@ -40,14 +44,16 @@ function getTabOptions(title: MessageKey, icon: IconSource): BottomTabNavigation
 /** One header stands above all four tabs. */
 function renderWindow({ state, children }: { state: NavigationState; children: ReactNode }): ReactElement {
     const isBoardFocused = state.routes[state.index].name === 'Board';
+    // An edge-to-edge Android window is not resized for the keyboard. On iOS each scroll view adjusts its own insets.
+    const avoidsKeyboard = Platform.OS === 'android' && !isBoardFocused;
     return (
         <Window edges={['top', 'left', 'right']}>
             <Header isBoardFocused={isBoardFocused} />
-            <Fill role="main">
+            <Main role="main" behavior="padding" enabled={avoidsKeyboard}>
                 <ConnectionBanner isBoardFocused={isBoardFocused} />
                 <StorageNotice />
                 {children}
-            </Fill>
+            </Main>
         </Window>
     );
 }

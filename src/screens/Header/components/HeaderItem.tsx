@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { TOUCH_TARGET } from '@/components/theme';
+import { MAX_FONT_SCALE, TOUCH_TARGET } from '@/components/theme';
 import Touchable from '@/components/Touchable';
 import { Caption, Label } from '@/components/Typography';
 
@@ -30,8 +30,8 @@ export default function HeaderItem({ title, caption, children, ...props }: Props
         <Container {...props}>
             {children}
             <Lines>
-                <Label numberOfLines={1}>{title}</Label>
-                <Caption numberOfLines={1}>{caption}</Caption>
+                <Label numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>{title}</Label>
+                <Caption numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>{caption}</Caption>
             </Lines>
         </Container>
     );

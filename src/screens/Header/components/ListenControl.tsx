@@ -6,7 +6,7 @@ import HeadphonesIcon from '@/assets/icons/headphones.svg';
 import ListeningIcon from '@/assets/icons/listening.svg';
 import Icon from '@/components/Icon';
 import { Row } from '@/components/Layout';
-import { applyOpacity, CORNER_RADIUS, TOUCH_TARGET } from '@/components/theme';
+import { applyOpacity, CORNER_RADIUS, MAX_FONT_SCALE, TOUCH_TARGET } from '@/components/theme';
 import Touchable from '@/components/Touchable';
 import { Label } from '@/components/Typography';
 import { t } from '@/localisation';
@@ -34,7 +34,7 @@ const Segment = styled(Touchable)<{ $isOn: boolean }>`
     background-color: ${({ theme, $isOn }) => ($isOn ? applyOpacity(theme.colours.accent, 0.14) : theme.colours.control)};
 `;
 
-const SegmentTitle = styled(Label)`
+const SegmentTitle = styled(Label).attrs({ numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE })`
     max-width: 110px;
 `;
 
@@ -61,7 +61,7 @@ export default function ListenControl(): ReactElement {
                     onPress={() => dispatch(updateSettings({ listenOn: !listenOn }))}
                 >
                     <Icon source={listenOn ? ListeningIcon : HeadphonesIcon} colour={colour} />
-                    {hasTitle && <SegmentTitle $colour={colour} numberOfLines={1}>{title}</SegmentTitle>}
+                    {hasTitle && <SegmentTitle $colour={colour}>{title}</SegmentTitle>}
                 </Segment>
                 <Segment aria-label={t('listen-settings')} $isOn={listenOn} onPress={() => setSheetOpen(true)}>
                     <Icon source={ChevronDownIcon} colour={colour} />

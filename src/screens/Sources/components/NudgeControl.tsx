@@ -3,8 +3,10 @@ import styled from 'styled-components/native';
 import MinusIcon from '@/assets/icons/minus.svg';
 import PlusIcon from '@/assets/icons/plus.svg';
 import Button from '@/components/Button';
+import ErrorMessage from '@/components/ErrorMessage';
 import { Column, Row } from '@/components/Layout';
 import { SIGNED_NUMBER_KEYBOARD, TextBox } from '@/components/TextField';
+import { MAX_FONT_SCALE } from '@/components/theme';
 import { Caption } from '@/components/Typography';
 import { t } from '@/localisation';
 import { useAppDispatch } from '@/store';
@@ -74,6 +76,7 @@ export default function NudgeControl({ source }: { source: DisplayedSource }): R
                     keyboardType={SIGNED_NUMBER_KEYBOARD}
                     enterKeyHint="done"
                     selectTextOnFocus
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
                     value={draft?.text ?? formatSignedNumber(source.delayMs)}
                     $hasError={draft?.hasError}
                     onChangeText={handleChange}
@@ -87,9 +90,9 @@ export default function NudgeControl({ source }: { source: DisplayedSource }): R
                     disabled={source.delayMs >= MAX_NUDGE_MS}
                     onPress={() => stepNudge(1)}
                 />
-                <Caption>{t('nudge-unit')}</Caption>
+                <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>{t('nudge-unit')}</Caption>
             </Row>
-            {draft?.hasError && <Caption $colour="danger" role="alert">{t('nudge-error')}</Caption>}
+            {draft?.hasError && <ErrorMessage>{t('nudge-error')}</ErrorMessage>}
         </Container>
     );
 }

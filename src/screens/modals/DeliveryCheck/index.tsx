@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import ShareIcon from '@/assets/icons/share.svg';
 import Button from '@/components/Button';
+import ErrorMessage from '@/components/ErrorMessage';
 import { Fill } from '@/components/Layout';
 import Sheet from '@/components/Sheet';
-import { Caption } from '@/components/Typography';
 import { t } from '@/localisation';
 import { assessDelivery } from '@/metering/delivery/assessment';
 import type { MixInput } from '@/metering/delivery/mix';
@@ -57,7 +57,7 @@ export default function DeliveryCheck({ input, onClose }: DeliveryCheckProps): R
 
     const footer = (
         <>
-            {hasShareFailed && <Fill><Caption $colour="danger" role="alert">{t('delivery-share-failed')}</Caption></Fill>}
+            {hasShareFailed && <Fill><ErrorMessage>{t('delivery-share-failed')}</ErrorMessage></Fill>}
             <Button title={t('delivery-share')} icon={ShareIcon} onPress={handleShare} />
         </>
     );

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { MAX_FONT_SCALE } from '@/components/theme';
 import { Caption } from '@/components/Typography';
 
 const Container = styled.View`
@@ -18,7 +19,7 @@ export default function ModuleMessage({ message, children }: PropsWithChildren<{
     return (
         <Container>
             {children}
-            <CentredCaption numberOfLines={3}>{message}</CentredCaption>
+            <CentredCaption numberOfLines={3} maxFontSizeMultiplier={MAX_FONT_SCALE}>{message}</CentredCaption>
         </Container>
     );
 }
