@@ -2,17 +2,17 @@ import { MODULE_GAP } from '@/screens/Board/arrangement/frames';
 import { DEFAULT_MODULE_SETTINGS } from '@/store/board/defaults';
 import { SCREEN_ROW_COUNT } from '@/store/board/grid';
 import { loadModuleDefinitions } from '../support/moduleDefinitions';
-import { createNoise, createTone } from '../support/signals';
-import { openApp, retryAssertion, startSender } from './support';
+import { openApp, retryAssertion } from './support';
+import { pressButton } from './support/board';
 import { createStoredBoard } from './support/storedBoard';
 
 const COMMON_SETTINGS = ['sourceId', 'label', 'colourIdx', 'autoScale'];
-const MASTER_STRIP = { sourceId: 'master', sourceLabel: 'Master', label: '', colourIdx: null, scale: null };
+const MASTER_STRIP = { sourceId: 'demo-master', sourceLabel: 'Master', label: '', colourIdx: null, scale: null };
 const OPAQUE_PARTS = DEFAULT_MODULE_SETTINGS.partAlpha;
 
 /** Values of each setting that differ from the baseline. */
 const CHANGED_VALUES = {
-    sourceId: ['stem-1'],
+    sourceId: ['demo-music'],
     label: ['Reel 3'],
     colourIdx: [7],
     autoScale: [false],
@@ -38,38 +38,32 @@ const CHANGED_VALUES = {
     correlationRows: ['groups'],
 };
 
-/** A module of 4 by 5 cells is 232 pt wide here, which is narrow enough for auto scale to apply. */
-const VIEWPORT = { width: 1448, height: 1200 };
-const MODULES_PER_ROW = 6;
+const DEFINITIONS = loadModuleDefinitions();
+/** Several types share a board, because launching the app takes most of the time. */
+const GROUP_COUNT = 4;
+const TYPE_GROUPS = Array.from({ length: GROUP_COUNT }, (_, group) => (
+    { types: Object.keys(DEFINITIONS).filter((_type, index) => index % GROUP_COUNT === group) }
+));
+
+/** Holds 48 modules, each 232 pt wide, which is narrow enough for auto scale to apply. */
+const VIEWPORT = { width: 2888, height: 1480 };
+const MODULE_SIZE = { w: 2, h: 4 };
+const MODULES_PER_ROW = 12;
 const MIN_VISIBLE_PIXEL_COUNT = 8;
+const AUDIO_STEP_MS = 400;
 
-const AUDIO_SECONDS = 0.8;
-/** The level drops just before the end, so that fall times, RMS windows and peak hold all show. */
-const DROP_SECONDS = 0.6;
-const bass = createTone(80, -14);
-
-function createChannelSignal(seed) {
-    const noise = createNoise(seed, -14 - 3 * seed);
-    return (seconds) => (noise(seconds) + bass(seconds) / (seed + 1)) * (seconds < DROP_SECONDS ? 0.5 : 0.1);
-}
-
-const SIGNALS = {
-    master: Object.fromEntries(['L', 'R', 'Ltf', 'Rtr', 'Ls', 'Rs'].map((speaker, index) => [speaker, createChannelSignal(index)])),
-    'stem-1': { L: createTone(1000, -30) },
-};
-
-/** Runs in the page. Counts the pixels in which each of `boxes` clearly differs from the first, in the screenshot `png`. */
-async function countDifferentPixels({ png, boxes }) {
+/** Runs in the page. Counts the pixels that clearly differ between the two boxes of each pair, in the screenshot `png`. */
+async function countDifferentPixels({ png, boxPairs }) {
     const MIN_CHANNEL_DIFFERENCE = 12;
     const image = await createImageBitmap(await (await fetch(`data:image/png;base64,${png}`)).blob());
     const context = new OffscreenCanvas(image.width, image.height).getContext('2d', { willReadFrequently: true });
     context.drawImage(image, 0, 0);
-    const [baseline, ...pictures] = boxes.map(({ x, y, width, height }) => context.getImageData(x, y, width, height).data);
 
-    return pictures.map((picture) => {
-        const isDifferent = (offset) => Math.abs(picture[offset] - baseline[offset]) >= MIN_CHANNEL_DIFFERENCE;
+    return boxPairs.map((boxes) => {
+        const [first, second] = boxes.map(({ x, y, width, height }) => context.getImageData(x, y, width, height).data);
+        const isDifferent = (offset) => Math.abs(first[offset] - second[offset]) >= MIN_CHANNEL_DIFFERENCE;
         let pixelCount = 0;
-        for (let offset = 0; offset < baseline.length; offset += 4) {
+        for (let offset = 0; offset < first.length; offset += 4) {
             if (isDifferent(offset) || isDifferent(offset + 1) || isDifferent(offset + 2)) {
                 pixelCount += 1;
             }
@@ -78,42 +72,61 @@ async function countDifferentPixels({ png, boxes }) {
     });
 }
 
-function measureModules(page, type) {
-    return page.getByTestId(`module-${type}`).evaluateAll((nodes) => nodes.map((node) => node.getBoundingClientRect()));
+/** Returns the baseline, a variant for each changed value, and a control: a second baseline, which must look like the first. */
+function listVariants(type) {
+    const settingNames = [...COMMON_SETTINGS, ...DEFINITIONS[type].settings];
+    const changes = settingNames.flatMap((name) => CHANGED_VALUES[name].map((value) => ({ [name]: value })));
+    return [null, ...changes, null].map((change) => ({ type, change }));
 }
 
-/** Plays the audio into one module for each of `settingsList`, all of the same size in pixels. */
-async function openSideBySide(type, settingsList) {
-    const modules = settingsList.map((settings, index) => (
-        { type, settings, x: 4 * (index % MODULES_PER_ROW), y: 5 * Math.floor(index / MODULES_PER_ROW), w: 4, h: 5 }
-    ));
-    const sender = await startSender({ sources: [{ format: '5.1.4' }, { format: 'stereo', group: 'Music' }], signals: SIGNALS, speed: 0 });
-    const page = await openApp({ storage: createStoredBoard(modules), viewport: VIEWPORT });
-    await page.getByTestId('board').getByText('Master').first().waitFor();
+function measureModules(page) {
+    return page.getByTestId(/^module-/).evaluateAll((nodes) => nodes.map((node) => node.getBoundingClientRect()));
+}
+
+/** Returns each module's markup, without the SVG ids that are unique to it. */
+async function readMarkups(page) {
+    const markups = await page.getByTestId(/^module-/).evaluateAll((nodes) => nodes.map((node) => node.innerHTML));
+    return markups.map((markup) => markup.replace(/ (id|href)="[^"]*"|url\([^)]*\)/g, ''));
+}
+
+/** Runs the demo into one module for each of `variants`, all of the same size in pixels, and then pauses the page's clock. */
+async function openSideBySide(variants) {
+    const modules = variants.map(({ type, change }, index) => ({
+        type,
+        settings: { ...DEFINITIONS[type].defaultSettings, bridgeSources: 'input', ...change },
+        x: MODULE_SIZE.w * (index % MODULES_PER_ROW),
+        y: MODULE_SIZE.h * Math.floor(index / MODULES_PER_ROW),
+        ...MODULE_SIZE,
+    }));
+    const page = await openApp({ storage: createStoredBoard(modules), viewport: VIEWPORT, preparePage: ({ clock }) => clock.install() });
+    await pressButton(page, 'RUN DEMO');
+    await page.getByTestId('demo-badge').waitFor();
     const { height: boardHeight } = await page.getByTestId('board').boundingBox();
     await page.setViewportSize({ ...VIEWPORT, height: VIEWPORT.height - (Math.floor(boardHeight) - MODULE_GAP) % SCREEN_ROW_COUNT });
     await retryAssertion(async () => {
-        const sizes = (await measureModules(page, type)).map(({ width, height }) => `${width}x${height}`);
+        const sizes = (await measureModules(page)).map(({ width, height }) => `${width}x${height}`);
         expect(new Set(sizes).size).toBe(1);
     });
-    await sender.advance(AUDIO_SECONDS);
+    await page.clock.pauseAt(Date.now() + 60000);
     return page;
 }
 
-test.each(Object.entries(loadModuleDefinitions()))('every setting visibly changes its module: %s', async (type, definition) => {
-    const baseline = { ...definition.defaultSettings, bridgeSources: 'input' };
-    const settingNames = [...COMMON_SETTINGS, ...definition.settings];
-    const changes = settingNames.flatMap((name) => CHANGED_VALUES[name].map((value) => ({ [name]: value })));
-    // The control shows that equal settings give equal pictures.
-    const control = {};
-    const cases = [...changes, control];
-    const page = await openSideBySide(type, [baseline, ...cases.map((change) => ({ ...baseline, ...change }))]);
+test.each(TYPE_GROUPS)('every setting visibly changes its module: $types', async ({ types }) => {
+    const variants = types.flatMap(listVariants);
+    const baselineIndexes = variants.map(({ type }) => variants.findIndex((variant) => variant.type === type));
+    const page = await openSideBySide(variants);
 
     await retryAssertion(async () => {
-        const boxes = await measureModules(page, type);
+        await page.clock.runFor(AUDIO_STEP_MS);
+        const markups = await readMarkups(page);
+        const boxes = await measureModules(page);
+        const boxPairs = boxes.map((box, index) => [boxes[baselineIndexes[index]], box]);
         const clip = { x: 0, y: 0, width: VIEWPORT.width, height: boxes.at(-1).bottom };
         const png = (await page.screenshot({ clip })).toString('base64');
-        const pixelCounts = await page.evaluate(countDifferentPixels, { png, boxes });
-        expect(cases.filter((_change, index) => pixelCounts[index] < MIN_VISIBLE_PIXEL_COUNT)).toEqual([control]);
+        const pixelCounts = await page.evaluate(countDifferentPixels, { png, boxPairs });
+
+        // Both must differ: markup can be invisible, and anti-aliasing varies with the position on the page.
+        const isUnchanged = (index) => markups[index] === markups[baselineIndexes[index]] || pixelCounts[index] < MIN_VISIBLE_PIXEL_COUNT;
+        expect(variants.filter((_variant, index) => isUnchanged(index))).toEqual(variants.filter(({ change }) => change === null));
     });
 });

@@ -21,7 +21,7 @@ const Editor = styled(Row)`
 
 const Steppers = styled(Column)`
     flex-grow: 1;
-    min-width: 220px;
+    flex-basis: 220px;
 `;
 
 /** Moves and resizes modules with buttons: the alternative to dragging. */

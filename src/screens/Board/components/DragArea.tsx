@@ -43,7 +43,7 @@ export default function DragArea({ moduleId, handle, controller, requiresHold = 
     useEffect(() => () => endDrag(true), [endDrag]);
 
     const pan = usePanGesture({
-        activateAfterLongPress: requiresHold ? HOLD_DURATION_MS : 0,
+        activateAfterLongPress: requiresHold ? HOLD_DURATION_MS : undefined,
         minDistance: requiresHold ? undefined : ACTIVATION_DISTANCE,
         onBegin: ({ absoluteX, absoluteY }) => {
             start.set({ x: absoluteX, y: absoluteY, scrollOffset: scrollOffset.get() });
