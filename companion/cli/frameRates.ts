@@ -1,8 +1,6 @@
 import type { FrameRate } from '@/stream/session';
 import { UsageError } from './command';
 
-export const DEFAULT_FRAME_RATE: FrameRate = { numerator: 24, denominator: 1, dropFrame: false };
-
 export const FRAME_RATE_NAMES = ['23.976', '24', '25', '29.97', '29.97df', '30', '48', '50', '59.94', '59.94df', '60'];
 
 /** Parses the value of `--fps`. */

@@ -3,13 +3,12 @@ import type { Kernels } from '@/dsp/kernelInterface';
 import { MAX_FRAME_SAMPLES, PCM_STRIDE } from '@/dsp/kernels/limits';
 import type { ProgrammeFigures } from '@/metering/loudness/types';
 import { MeterEngine } from '@/metering/MeterEngine';
-import type { Session } from '@/stream/session';
-import { encodeAudioFrame, encodeSession } from '@/stream/wire/encoder';
+import { DEFAULT_FRAME_RATE, type Session } from '@/stream/session';
 import { StreamParser } from '@/stream/wire/StreamParser';
 import type { AudioInput } from './audio/AudioInput';
 import type { Layout } from './audio/layout';
 import { UsageError } from './command';
-import { DEFAULT_FRAME_RATE } from './frameRates';
+import { encodeAudioFrame, encodeSession } from './wire/encoder';
 
 const SOURCE_ID = 'master';
 

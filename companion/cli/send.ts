@@ -1,10 +1,9 @@
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { interpretedKernels } from '@/dsp/interpretedKernels';
-import type { Session } from '@/stream/session';
+import { DEFAULT_FRAME_RATE, type Session } from '@/stream/session';
 import { STANDARD_INPUT_PATH } from './audio/AudioInput';
 import { printNotice, runCommand } from './command';
-import { DEFAULT_FRAME_RATE } from './frameRates';
 import { advertiseSender } from './sender/advertise';
 import { DeskApproval } from './sender/DeskApproval';
 import { HELP, parseSendArguments, type SendOptions } from './sender/options';

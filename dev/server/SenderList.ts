@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { DiscoveredSender } from '@/stream/discovery';
 import type { SenderAddress } from '@/stream/socket';
 import { Emitter, type Unsubscribe } from '@/utility/Emitter';
-import { queryStatus } from '../../companion/cli/server/localSenders';
+import { queryStatus } from '../../companion/cli/server/queryStatus';
 import type { DiscoveryEvent } from '../relayProtocol';
 
 const POLL_INTERVAL_MS = 400;

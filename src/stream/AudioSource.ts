@@ -34,6 +34,7 @@ export type SourceState =
     | { status: 'incompatible'; reason: string };
 
 export interface AudioSource {
+    /** Does nothing while the source is running. */
     start(): void;
     stop(): void;
     onFrame(listener: (frame: AudioFrame) => void): Unsubscribe;

@@ -1,9 +1,9 @@
+import { encodeAudioFrame, encodeSession } from '../../companion/cli/wire/encoder';
 import { kernels } from '../../test/support/kernels';
 import { createSession } from '../../test/support/sessions';
 import { SenderClient } from './SenderClient';
 import { HEADER_BYTES } from './wire/constants';
 import { encodeControl } from './wire/control';
-import { encodeAudioFrame, encodeSession } from './wire/encoder';
 
 const session = createSession([{ format: '7.1.4' }], { senderId: 'desk' });
 const ACCEPTED = encodeControl({ type: 'accepted', senderId: 'desk', streamId: 'stream', sequence: 0 });

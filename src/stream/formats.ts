@@ -47,7 +47,7 @@ export function findFormat(speakers: readonly Speaker[]): Format | undefined {
 }
 
 /** Degrees. Azimuth 0 is straight ahead and positive is left, as in ITU-R BS.2051. */
-export interface SpeakerPosition {
+interface SpeakerPosition {
     azimuth: number;
     elevation: number;
 }

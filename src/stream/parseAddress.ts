@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { SenderAddress } from './socket';
 import { DEFAULT_PORT } from './wire/constants';
 
-export type AddressError = 'empty' | 'invalidHost' | 'invalidIpv4' | 'invalidIpv6' | 'invalidPort';
+type AddressError = 'empty' | 'invalidHost' | 'invalidIpv4' | 'invalidIpv6' | 'invalidPort';
 
 const MAX_PORT = 65535;
 const MAX_TEXT_LENGTH = 1024;

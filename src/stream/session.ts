@@ -25,6 +25,8 @@ export interface FrameRate {
     dropFrame: boolean;
 }
 
+export const DEFAULT_FRAME_RATE: FrameRate = { numerator: 24, denominator: 1, dropFrame: false };
+
 /** What a sender publishes. Immutable: a change is a new object. */
 export interface Session {
     senderId: string;
@@ -35,4 +37,18 @@ export interface Session {
     startOffset: number;
     /** Never empty. The first is the master, or the only source of a stem-role sender. */
     sources: readonly Source[];
+}
+
+/** Gives each source the channels that follow those of the source before it. */
+export function assignChannels(sources: Array<Omit<Source, 'firstChannel'>>): Source[] {
+    let channelCount = 0;
+    return sources.map((source) => {
+        channelCount += source.speakers.length;
+        return { ...source, firstChannel: channelCount - source.speakers.length };
+    });
+}
+
+export function countChannels(sources: Session['sources']): number {
+    const lastSource = sources[sources.length - 1];
+    return lastSource.firstChannel + lastSource.speakers.length;
 }

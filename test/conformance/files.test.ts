@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { MIN_SAMPLE_RATE } from '@/stream/wire/sessionMessage';
+import { MIN_SAMPLE_RATE } from '@/stream/wire/constants';
 import { AudioInput } from '../../companion/cli/audio/AudioInput';
 import { measureInput } from '../../companion/cli/measureInput';
 import { createTemporaryDirectory, registerCleanUp } from '../support/cleanUp';

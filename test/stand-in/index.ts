@@ -7,9 +7,9 @@ import { Pacer } from '../../companion/cli/Pacer';
 import { LOOPBACK_HOST, listenOnFreePort } from '../../companion/cli/server/listen';
 import { SenderServer } from '../../companion/cli/server/SenderServer';
 import { kernels } from '../support/kernels';
-import type { SessionSignals } from '../support/sessions';
+import { renderSignals, type SessionSignals } from '../support/sessions';
 import { SEAT_HOLDER_IDS, occupySeat } from './occupySeat';
-import { createDefaultSignals, markSilent, renderClick, renderSignals } from './render';
+import { createDefaultSignals, markSilent, renderClick } from './render';
 import { ScriptedApproval, type ApprovalOptions } from './ScriptedApproval';
 import { createStandInSession, type SessionOptions } from './session';
 

@@ -1,9 +1,8 @@
 import { CHANNEL_SILENT, PCM_STRIDE } from '@/dsp/kernels/limits';
-import type { Session, Source } from '@/stream/session';
-import { countChannels } from '@/stream/wire/sessionMessage';
+import { countChannels, type Session, type Source } from '@/stream/session';
 import { kernels } from '../support/kernels';
 import type { SessionSignals } from '../support/sessions';
-import { createTone, type Signal } from '../support/signals';
+import { createTone } from '../support/signals';
 
 const CLICK_SAMPLE_COUNT = 48;
 const CLICK_AMPLITUDE = 0.5;
@@ -14,30 +13,6 @@ export function createDefaultSignals(session: Session): SessionSignals {
         const tone = createTone(index === 0 ? 1000 : 110 * index, -30);
         return [id, Object.fromEntries(speakers.map((speaker) => [speaker, tone]))];
     }));
-}
-
-/** Writes a frame to the kernels' `pcm`. A signal that several channels share is computed once and copied. */
-export function renderSignals(session: Session, signals: SessionSignals, position: number, sampleCount: number): void {
-    const { pcm, channelFlags } = kernels;
-    const startsBySignal = new Map<Signal, number>();
-    for (const source of session.sources) {
-        source.speakers.forEach((speaker, index) => {
-            const signal = signals[source.id]?.[speaker];
-            const start = (source.firstChannel + index) * PCM_STRIDE;
-            const renderedStart = signal && startsBySignal.get(signal);
-            channelFlags[source.firstChannel + index] = signal ? 0 : CHANNEL_SILENT;
-            if (!signal) {
-                pcm.fill(0, start, start + sampleCount);
-            } else if (renderedStart !== undefined) {
-                pcm.copyWithin(start, renderedStart, renderedStart + sampleCount);
-            } else {
-                startsBySignal.set(signal, start);
-                for (let offset = 0; offset < sampleCount; offset++) {
-                    pcm[start + offset] = signal((position + offset) / session.sampleRate);
-                }
-            }
-        });
-    }
 }
 
 /** Overwrites the start of every channel with a pulse at −6 dBFS. */

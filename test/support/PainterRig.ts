@@ -1,12 +1,11 @@
-import { DEFAULT_STANDARD_ID, getStandard } from '@/metering/delivery/standards';
 import { MeterEngine } from '@/metering/MeterEngine';
 import type { MarkValue, ModuleContext, StartPainter } from '@/screens/Board/modules/types';
-import { DEFAULT_MODULE_SETTINGS } from '@/store/board/defaults';
 import type { ModuleSettings } from '@/store/board/types';
 import type { AudioFrame } from '@/stream/AudioSource';
 import type { Format } from '@/stream/formats';
 import { registerCleanUp } from './cleanUp';
 import { kernels } from './kernels';
+import { createModuleContext } from './moduleContext';
 import { createSession, playSignals, type SessionSignals } from './sessions';
 
 export interface PainterRigOptions {
@@ -24,20 +23,7 @@ export class PainterRig {
     private fromSeconds = 0;
 
     constructor(startPainter: StartPainter, { format = 'stereo', sampleRate = 48000, settings }: PainterRigOptions = {}) {
-        const session = createSession([{ format }], { sampleRate });
-        const source = { ...session.sources[0], colourIdx: 0, delayMs: 0 };
-        this.context = {
-            session,
-            source,
-            sources: [source],
-            settings: { ...DEFAULT_MODULE_SETTINGS, ...settings },
-            standard: getStandard(DEFAULT_STANDARD_ID),
-            width: 800,
-            height: 600,
-            detail: 'full',
-            loudness: this.engine.loudness,
-            subscribe: (sourceId, definition, listener) => this.engine.subscribe(sourceId, definition, listener),
-        };
+        this.context = createModuleContext(this.engine, createSession([{ format }], { sampleRate }), settings);
         registerCleanUp(() => this.engine.release());
         startPainter(this.context, (name, value) => {
             this.marks[name] = value;

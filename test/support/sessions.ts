@@ -1,7 +1,7 @@
 import { CHANNEL_SILENT, PCM_STRIDE } from '@/dsp/kernels/limits';
 import type { AudioFrame } from '@/stream/AudioSource';
 import { FORMAT_SPEAKERS, type Format, type Speaker } from '@/stream/formats';
-import type { Session, Source } from '@/stream/session';
+import { assignChannels, DEFAULT_FRAME_RATE, type Session, type Source } from '@/stream/session';
 import { kernels } from './kernels';
 import type { Signal } from './signals';
 
@@ -12,29 +12,33 @@ export type SessionSignals = Record<string, Partial<Record<Speaker, Signal>>>;
 
 /** The first source defaults to id `master`, the others to `stem-1`, `stem-2` and so on. */
 export function createSession(sourceOptions: SourceOptions[], overrides: Partial<Session> = {}): Session {
-    let channelCount = 0;
-    const sources = sourceOptions.map((options, index): Source => {
+    const sources = assignChannels(sourceOptions.map((options, index) => {
         const id = index === 0 ? 'master' : `stem-${index}`;
         const speakers = options.speakers ?? FORMAT_SPEAKERS[options.format];
-        const firstChannel = channelCount;
-        channelCount += speakers.length;
-        return { id, label: id, role: index === 0 ? 'master' : 'stem', colour: null, group: '', ...options, speakers, firstChannel };
-    });
-    const frameRate = { numerator: 24, denominator: 1, dropFrame: false };
-    return { senderId: 'test', senderName: 'Test', sampleRate: 48000, frameRate, startOffset: 0, sources, ...overrides };
+        return { id, label: id, role: index === 0 ? 'master' : 'stem', colour: null, group: '', ...options, speakers };
+    }));
+    return { senderId: 'test', senderName: 'Test', sampleRate: 48000, frameRate: DEFAULT_FRAME_RATE, startOffset: 0, sources, ...overrides };
 }
 
-function writeFrameSamples(session: Session, signals: SessionSignals, position: number, sampleCount: number) {
+/** Writes a frame to the kernels' `pcm`. A signal that several channels share is computed once and copied. */
+export function renderSignals(session: Session, signals: SessionSignals, position: number, sampleCount: number) {
     const { pcm, channelFlags } = kernels;
+    const startsBySignal = new Map<Signal, number>();
     for (const source of session.sources) {
         source.speakers.forEach((speaker, index) => {
-            const channel = source.firstChannel + index;
-            const start = channel * PCM_STRIDE;
             const signal = signals[source.id]?.[speaker];
-            channelFlags[channel] = signal ? 0 : CHANNEL_SILENT;
-            pcm.fill(0, start, start + sampleCount);
-            for (let offset = 0; signal && offset < sampleCount; offset++) {
-                pcm[start + offset] = signal((position + offset) / session.sampleRate);
+            const start = (source.firstChannel + index) * PCM_STRIDE;
+            const renderedStart = signal && startsBySignal.get(signal);
+            channelFlags[source.firstChannel + index] = signal ? 0 : CHANNEL_SILENT;
+            if (!signal) {
+                pcm.fill(0, start, start + sampleCount);
+            } else if (renderedStart !== undefined) {
+                pcm.copyWithin(start, renderedStart, renderedStart + sampleCount);
+            } else {
+                startsBySignal.set(signal, start);
+                for (let offset = 0; offset < sampleCount; offset++) {
+                    pcm[start + offset] = signal((position + offset) / session.sampleRate);
+                }
             }
         });
     }
@@ -51,7 +55,7 @@ export function playSignals(
     const end = Math.round(toSeconds * session.sampleRate);
     for (let position = start; position < end; position += frameSampleCount) {
         const sampleCount = Math.min(frameSampleCount, end - position);
-        writeFrameSamples(session, signals, position, sampleCount);
+        renderSignals(session, signals, position, sampleCount);
         target.processFrame({
             session,
             position: isPlaying ? position : start,

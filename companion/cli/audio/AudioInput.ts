@@ -1,6 +1,6 @@
 import { basename } from 'node:path';
 import type { Speaker } from '@/stream/formats';
-import { MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from '@/stream/wire/sessionMessage';
+import { MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from '@/stream/wire/constants';
 import { UsageError, resolveUserPath } from '../command';
 import { createPipeSource, openFileSource, type ByteSource } from './ByteSource';
 import { deinterleaveSamples, getBlockAlign, type SampleFormat } from './encodings';

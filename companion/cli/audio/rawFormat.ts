@@ -1,5 +1,5 @@
 import type { Speaker } from '@/stream/formats';
-import { MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from '@/stream/wire/sessionMessage';
+import { MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from '@/stream/wire/constants';
 import { UsageError, parseIntegerOption } from '../command';
 import { ENCODINGS, isEncoding, type SampleFormat } from './encodings';
 

@@ -1,8 +1,7 @@
 import type { Kernels } from '@/dsp/kernelInterface';
 import { CHANNEL_SILENT, PCM_STRIDE } from '@/dsp/kernels/limits';
-import type { Session } from '@/stream/session';
-import type { OutgoingFrame } from '@/stream/wire/encoder';
-import { countChannels } from '@/stream/wire/sessionMessage';
+import { countChannels, type Session } from '@/stream/session';
+import type { OutgoingFrame } from '../wire/encoder';
 import type { Track } from './tracks';
 
 const FRAME_SECONDS = 0.01;

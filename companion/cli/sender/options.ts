@@ -63,8 +63,8 @@ export interface SendOptions {
     rawFormat?: SampleFormat;
     ignoresStartTimes: boolean;
     frameRate?: FrameRate;
-    loops: boolean;
-    holds: boolean;
+    shouldLoop: boolean;
+    shouldHold: boolean;
     waitsForReceiver: boolean;
     servesLan: boolean;
     name: string;
@@ -132,8 +132,8 @@ export function parseSendArguments(args: string[]): SendOptions | 'help' | 'forg
         rawFormat: parseRawFormat(values, tracks[0].speakers),
         ignoresStartTimes: values['ignore-start-times'],
         frameRate: values.fps === undefined ? undefined : parseFrameRateName(values.fps),
-        loops: values.loop,
-        holds: values.hold,
+        shouldLoop: values.loop,
+        shouldHold: values.hold,
         waitsForReceiver: !values['no-wait'],
         servesLan: values.lan,
         name: parseName('name', values.name ?? hostname().split('.')[0]),

@@ -1,10 +1,10 @@
 import { setTimeout } from 'node:timers/promises';
 import { MAX_RECEIVERS } from '@/stream/wire/constants';
-import type { OutgoingFrame } from '@/stream/wire/encoder';
 import { formatClockTime, formatTimecode } from '@/utility/timecode';
 import { STANDARD_INPUT_PATH } from '../audio/AudioInput';
 import { Pacer } from '../Pacer';
 import type { SenderServer } from '../server/SenderServer';
+import type { OutgoingFrame } from '../wire/encoder';
 import type { SendOptions } from './options';
 import type { Player } from './Player';
 import type { Terminal } from './Terminal';
@@ -48,10 +48,10 @@ export async function runPlayback(player: Player, server: SenderServer, terminal
 
     do {
         await sendFrames(player.readFrames());
-    } while (options.loops);
+    } while (options.shouldLoop);
 
     const endTimecode = formatTimecode(player.position, player.session);
-    terminal.printLine(`Finished at ${endTimecode}.${options.holds ? ' Press Ctrl+C to disconnect.' : ''}`);
-    await sendFrames(player.readStoppedFrames(options.holds ? Infinity : TAIL_SECONDS));
+    terminal.printLine(`Finished at ${endTimecode}.${options.shouldHold ? ' Press Ctrl+C to disconnect.' : ''}`);
+    await sendFrames(player.readStoppedFrames(options.shouldHold ? Infinity : TAIL_SECONDS));
     await pollUntil(() => server.seats.every((seat) => seat.hasAcknowledgedAllAudio), DRAIN_TIMEOUT_MS);
 }

@@ -75,7 +75,7 @@ export async function openTracks(options: SendOptions): Promise<Track[]> {
         for (const { path } of options.tracks) {
             const input = await AudioInput.open(path, tracks.length === 0 ? options.rawFormat : undefined);
             inputs.push(input);
-            if (options.loops && !input.source.isSeekable) {
+            if (options.shouldLoop && !input.source.isSeekable) {
                 throw new UsageError(`${input.name}: A pipe cannot be played twice, so --loop needs a file.`);
             }
             tracks.push(createTrack(input, options, tracks));

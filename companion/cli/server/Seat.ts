@@ -1,5 +1,5 @@
 import type { Session } from '@/stream/session';
-import { encodeSession } from '@/stream/wire/encoder';
+import { encodeSession } from '../wire/encoder';
 import type { FrameHistory } from './FrameHistory';
 import type { ReceiverConnection } from './ReceiverConnection';
 

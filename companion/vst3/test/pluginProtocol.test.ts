@@ -1,7 +1,7 @@
 import { STEM_LABEL } from '../../../test/protocol/programme';
 import { describeProtocol } from '../../../test/protocol/suite';
 import { waitUntil } from '../../../test/support/waitUntil';
-import { queryStatus } from '../../cli/server/localSenders';
+import { queryStatus } from '../../cli/server/queryStatus';
 import { SURROUND_5_1 } from './support/arrangements';
 import { TestHost } from './support/TestHost';
 

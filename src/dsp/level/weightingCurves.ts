@@ -1,4 +1,5 @@
 import { amplitudeToDb } from '../decibels';
+import { RLB_FREQUENCY_HZ } from '../loudness/kWeighting';
 
 export type Weighting = 'none' | 'rlb' | 'a' | 'c';
 
@@ -6,8 +7,6 @@ export type Weighting = 'none' | 'rlb' | 'a' | 'c';
 export const WEIGHTING_POLES_HZ = { lowest: 20.6, lowMiddle: 107.7, highMiddle: 737.9, highest: 12194 };
 /** Gains that put each curve at 0 dB at 1 kHz. */
 export const WEIGHTING_MAKE_UP_DB = { a: 2, c: 0.062 };
-
-const RLB_CORNER_HZ = 38.135;
 
 function getHighPassGain(frequencyHz: number, poleHz: number): number {
     return frequencyHz / Math.hypot(frequencyHz, poleHz);
@@ -24,7 +23,7 @@ export function getWeightingDb(weighting: Weighting, frequencyHz: number): numbe
         return 0;
     }
     if (weighting === 'rlb') {
-        return amplitudeToDb(getHighPassGain(frequencyHz, RLB_CORNER_HZ) ** 2);
+        return amplitudeToDb(getHighPassGain(frequencyHz, RLB_FREQUENCY_HZ) ** 2);
     }
     const { lowest, lowMiddle, highMiddle } = WEIGHTING_POLES_HZ;
     const sharedGain = getHighPassGain(frequencyHz, lowest) ** 2 * getTrebleRollOffGain(frequencyHz);

@@ -7,7 +7,7 @@ const SHELF_FREQUENCY_HZ = 1681.974450955533;
 const SHELF_Q = 0.7071752369554196;
 const SHELF_HIGH_GAIN = dbToAmplitude(3.999843853973347);
 const SHELF_BAND_GAIN = SHELF_HIGH_GAIN ** 0.4996667741545416;
-const RLB_FREQUENCY_HZ = 38.13547087602444;
+export const RLB_FREQUENCY_HZ = 38.13547087602444;
 const RLB_Q = 0.5003270373238773;
 
 /** `k` is the prewarped frequency; `a1` and `a2` are already divided by `a0`. */

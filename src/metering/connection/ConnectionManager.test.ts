@@ -1,5 +1,5 @@
 import { encodeControl } from '@/stream/wire/control';
-import { encodeSession } from '@/stream/wire/encoder';
+import { encodeSession } from '../../../companion/cli/wire/encoder';
 import { kernels } from '../../../test/support/kernels';
 import { createSession } from '../../../test/support/sessions';
 import { ConnectionManager, DISCOVERY_SETTLE_MS } from './ConnectionManager';

@@ -58,9 +58,7 @@ export class ConnectionManager {
     /** Call at launch and each time the app becomes active. */
     resume(): void {
         this.directory.restart();
-        if (this.demo?.feed.state.status === 'stopped') {
-            this.demo.feed.source.start();
-        }
+        this.demo?.feed.source.start();
         // A remembered sender is dialled when discovery finds it, because its address may have changed.
         if (this.target && (this.live || this.target.isManual)) {
             this.connect(this.target);
@@ -84,11 +82,9 @@ export class ConnectionManager {
             this.live?.feed.release();
             this.live = { feed: this.createLiveFeed(target), senderId: target.id };
         }
-        const { source, state } = this.live.feed;
+        const { source } = this.live.feed;
         source.setAddress({ host: target.host, port: target.port });
-        if (state.status === 'stopped' || state.status === 'incompatible') {
-            source.start();
-        }
+        source.start();
         this.publishState();
     }
 

@@ -5,7 +5,7 @@ import { INITIAL_MEASUREMENT_STATE } from '../delivery/MeasurementControl';
 import { MeterEngine } from '../MeterEngine';
 import { IdleSilence } from './IdleSilence';
 
-export interface FeedHandlers {
+interface FeedHandlers {
     onFrame(frame: AudioFrame): void;
     onStateChange(): void;
 }

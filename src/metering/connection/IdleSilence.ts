@@ -1,5 +1,6 @@
 import type { Kernels } from '@/dsp/kernelInterface';
 import { CHANNEL_SILENT, PCM_STRIDE } from '@/dsp/kernels/limits';
+import { countChannels } from '@/stream/session';
 import type { MeterEngine } from '../MeterEngine';
 
 const FRAME_MS = 10;
@@ -25,7 +26,7 @@ export class IdleSilence {
             return;
         }
         const sampleCount = Math.round(session.sampleRate * FRAME_MS / 1000);
-        const channelCount = session.sources.reduce((count, source) => count + source.speakers.length, 0);
+        const channelCount = countChannels(session.sources);
         this.kernels.channelFlags.fill(CHANNEL_SILENT);
         for (let channel = 0; channel < channelCount; channel++) {
             this.kernels.pcm.fill(0, channel * PCM_STRIDE, channel * PCM_STRIDE + sampleCount);

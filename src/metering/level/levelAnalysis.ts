@@ -6,7 +6,7 @@ import type { Weighting } from '@/dsp/level/weightingCurves';
 import { designWeightingFilter } from '@/dsp/level/weightingFilters';
 import type { AnalysisContext, AnalysisDefinition } from '../Analysis';
 
-export interface LevelOptions {
+interface LevelOptions {
     ballistics: Ballistics;
     rmsWindowMs: number;
     weighting: Weighting;

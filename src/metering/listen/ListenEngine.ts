@@ -14,7 +14,7 @@ export interface ListenOptions {
 }
 
 /** Unbroken audio of one mix, between a fade in and a fade out. */
-interface Passage {
+interface Segment {
     session: Session;
     sourceId: string | null;
 }
@@ -35,7 +35,7 @@ const IDLE_TIMEOUT_MS = 2000;
 export class ListenEngine {
     private options: ListenOptions = { isOn: false, gainDb: 0, sourceId: null };
     private output: Output | null = null;
-    private passage: Passage | null = null;
+    private segment: Segment | null = null;
     /** A burst overfilled the queue, so frames are dropped until it has drained. */
     private isSkipping = false;
     /** When the queue will be empty, by `performance.now`. */
@@ -46,7 +46,7 @@ export class ListenEngine {
     setOptions(options: ListenOptions): void {
         this.options = options;
         if (!options.isOn) {
-            this.endPassage();
+            this.endSegment();
         }
     }
 
@@ -56,20 +56,20 @@ export class ListenEngine {
             return;
         }
         const output = this.output?.queue.sampleRate === session.sampleRate ? this.output : this.openOutput(session.sampleRate);
-        const isBroken = lostSampleCount > 0 || this.getRemainingMs() < 0;
-        if (isBroken || session !== this.passage?.session || sourceId !== this.passage.sourceId) {
-            this.endPassage();
+        const isDiscontinuous = lostSampleCount > 0 || this.getRemainingMs() < 0;
+        if (isDiscontinuous || session !== this.segment?.session || sourceId !== this.segment.sourceId) {
+            this.endSegment();
             const isPrimed = output.queue.prime();
             if (this.isSkipping && !isPrimed) {
                 return;
             }
-            this.startPassage(output, { session, sourceId });
+            this.startSegment(output, { session, sourceId });
         }
 
         this.writeOutput(output, this.kernels.processListen(output.handle, sampleCount, dbToAmplitude(gainDb), output.queue.speed));
         this.isSkipping = output.queue.isOverfull;
         if (this.isSkipping) {
-            this.endPassage();
+            this.endSegment();
         }
     }
 
@@ -97,28 +97,28 @@ export class ListenEngine {
         this.kernels.releaseListen(this.output.handle);
         this.output.queue.close();
         this.output = null;
-        this.passage = null;
+        this.segment = null;
     }
 
-    private startPassage({ handle }: Output, passage: Passage): void {
-        this.kernels.resetListen(handle, passage.session.sampleRate);
-        for (const { left, right } of getListenGains(passage.session.sources, passage.sourceId)) {
+    private startSegment({ handle }: Output, segment: Segment): void {
+        this.kernels.resetListen(handle, segment.session.sampleRate);
+        for (const { left, right } of getListenGains(segment.session.sources, segment.sourceId)) {
             this.kernels.appendListenChannel(handle, left, right);
         }
-        this.passage = passage;
+        this.segment = segment;
     }
 
-    private endPassage(): void {
+    private endSegment(): void {
         // Once the queue has run empty, a fade out would be a click in the silence.
-        if (this.output && this.passage && this.getRemainingMs() >= 0) {
+        if (this.output && this.segment && this.getRemainingMs() >= 0) {
             this.writeOutput(this.output, this.kernels.fadeOutListen(this.output.handle));
         }
-        this.passage = null;
+        this.segment = null;
     }
 
     private writeOutput({ queue }: Output, frameCount: number): void {
         queue.write(this.kernels.listenOutput.subarray(0, 2 * frameCount));
-        this.queueEndMs = performance.now() + 1000 * queue.queuedS;
+        this.queueEndMs = performance.now() + 1000 * queue.queuedSeconds;
     }
 
     private getRemainingMs(): number {
@@ -130,7 +130,7 @@ export class ListenEngine {
         if (remainingMs < -IDLE_TIMEOUT_MS) {
             this.closeOutput();
         } else if (remainingMs <= FADE_DEADLINE_MS) {
-            this.endPassage();
+            this.endSegment();
         }
     }
 }

@@ -1,7 +1,7 @@
 import { PCM_STRIDE } from '@/dsp/kernels/limits';
+import { encodeAudioFrame, encodeSession } from '../../../companion/cli/wire/encoder';
 import { kernels } from '../../../test/support/kernels';
 import { createSession } from '../../../test/support/sessions';
-import { encodeAudioFrame, encodeSession } from './encoder';
 import { StreamParser } from './StreamParser';
 
 const STEREO_SESSION = createSession([{ format: 'stereo' }]);

@@ -19,6 +19,8 @@ export const AUDIO_KIND = 2;
 export const AUDIO_OFFSETS = { sequence: 0, position: 8, sampleCount: 16, channelCount: 18, transport: 20, channels: 24 } as const;
 export const TRANSPORT_PLAYING = 1;
 
+export const MIN_SAMPLE_RATE = 44100;
+export const MAX_SAMPLE_RATE = 192000;
 export const MAX_POSITION = 2 ** 40;
 export const MAX_ID_LENGTH = 64;
 export const MAX_NAME_LENGTH = 255;

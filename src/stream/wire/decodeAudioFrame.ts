@@ -1,10 +1,9 @@
 import type { Kernels } from '@/dsp/kernelInterface';
 import { MAX_FRAME_SAMPLES } from '@/dsp/kernels/limits';
 import type { AudioFrame } from '../AudioSource';
-import type { Session } from '../session';
+import { countChannels, type Session } from '../session';
 import { AUDIO_OFFSETS, MAX_POSITION, TRANSPORT_PLAYING } from './constants';
 import { ProtocolError } from './ProtocolError';
-import { countChannels } from './sessionMessage';
 import { viewBytes } from './viewBytes';
 
 /** Exact within the safe integer range, and allocates no BigInt. */

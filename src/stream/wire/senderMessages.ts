@@ -17,7 +17,7 @@ export const senderMessageSchema = z.discriminatedUnion('type', [
     z.object({ type: z.literal('waiting'), senderId: idSchema }),
     z.object({ type: z.literal('full'), senderId: idSchema }),
     z.object({ type: z.literal('accepted'), senderId: idSchema, streamId: idSchema, sequence: countSchema }),
-    z.object({ type: z.literal('heartbeat'), isIdle: z.boolean(), backlog: z.int().min(0).optional() }),
+    z.object({ type: z.literal('heartbeat'), isIdle: z.boolean(), backlog: countSchema.optional() }),
     sessionMessageSchema,
 ]);
 

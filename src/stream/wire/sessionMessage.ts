@@ -1,26 +1,9 @@
 import { z } from 'zod';
 import { MAX_CHANNELS, MAX_SOURCES, MAX_SOURCE_CHANNELS } from '@/dsp/kernels/limits';
 import { FORMATS, SPEAKERS, findFormat } from '../formats';
-import type { Session, Source } from '../session';
-import { MAX_POSITION } from './constants';
+import { assignChannels, countChannels, type Session, type Source } from '../session';
+import { MAX_POSITION, MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from './constants';
 import { idSchema, nameSchema } from './control';
-
-export const MIN_SAMPLE_RATE = 44100;
-export const MAX_SAMPLE_RATE = 192000;
-
-/** Gives each source the channels that follow those of the source before it. */
-function assignChannels(sources: Array<Omit<Source, 'firstChannel'>>): Source[] {
-    let channelCount = 0;
-    return sources.map((source) => {
-        channelCount += source.speakers.length;
-        return { ...source, firstChannel: channelCount - source.speakers.length };
-    });
-}
-
-export function countChannels(sources: Session['sources']): number {
-    const lastSource = sources[sources.length - 1];
-    return lastSource.firstChannel + lastSource.speakers.length;
-}
 
 /** Checks the length first, so that an oversized list is refused without an issue for each of its items. */
 function createListSchema<Item>(itemSchema: z.ZodType<Item>, maxLength: number): z.ZodType<Item[]> {

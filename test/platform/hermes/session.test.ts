@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { amplitudeToDb } from '@/dsp/decibels';
 import { encodeControl } from '@/stream/wire/control';
-import { encodeAudioFrame, encodeSession } from '@/stream/wire/encoder';
+import { encodeAudioFrame, encodeSession } from '../../../companion/cli/wire/encoder';
 import { kernels } from '../../support/kernels';
 import { createSession, playSignals } from '../../support/sessions';
 import { createTone } from '../../support/signals';

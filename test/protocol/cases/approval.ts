@@ -1,4 +1,4 @@
-import { queryStatus } from '../../../companion/cli/server/localSenders';
+import { queryStatus } from '../../../companion/cli/server/queryStatus';
 import { createTemporaryDirectory } from '../../support/cleanUp';
 import type { RunningSender } from '../launcher';
 import { STEM_LABEL } from '../programme';

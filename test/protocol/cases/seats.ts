@@ -1,5 +1,5 @@
 import type { SenderAddress } from '@/stream/socket';
-import { queryStatus } from '../../../companion/cli/server/localSenders';
+import { queryStatus } from '../../../companion/cli/server/queryStatus';
 import { waitUntil } from '../../support/waitUntil';
 import type { StartSender } from '../suite';
 import { TestReceiver, connectReceiver, expectIntactAudio } from '../TestReceiver';

@@ -7,7 +7,7 @@ import { startCommand } from '../../../../test/support/commandProcess';
 import { kernels } from '../../../../test/support/kernels';
 import { waitUntil } from '../../../../test/support/waitUntil';
 import { writeTemporaryFile } from '../../../../test/support/wavFiles';
-import { queryStatus } from '../../../cli/server/localSenders';
+import { queryStatus } from '../../../cli/server/queryStatus';
 import { countWrongSamples } from '../support/clients';
 import { NAMESPACE_ADDRESS } from '../support/namespace';
 import { RecordingClient } from '../support/RecordingClient';

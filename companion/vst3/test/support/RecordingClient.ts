@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { PCM_STRIDE } from '@/dsp/kernels/limits';
 import type { AudioFrame, SourceState } from '@/stream/AudioSource';
 import { SenderClient } from '@/stream/SenderClient';
+import { countChannels } from '@/stream/session';
 import type { SenderAddress } from '@/stream/socket';
 import { kernels } from '../../../../test/support/kernels';
 import { openNodeSocket } from '../../../../test/support/nodeSocket';
@@ -21,8 +22,7 @@ export class RecordingClient extends SenderClient {
         super({ kernels, openSocket: openNodeSocket, address, receiver: { id: receiverId, name: receiverName } });
         this.onState((state) => this.recordedStates.push(state));
         this.onFrame((frame) => {
-            const channelCount = frame.session.sources.flatMap((source) => source.speakers).length;
-            const channelFlags = [...kernels.channelFlags.subarray(0, channelCount)];
+            const channelFlags = [...kernels.channelFlags.subarray(0, countChannels(frame.session.sources))];
             const channels = channelFlags.map((_, index) => kernels.pcm.slice(index * PCM_STRIDE, index * PCM_STRIDE + frame.sampleCount));
             this.recordedFrames.push({ ...frame, channels, channelFlags });
         });

@@ -1,6 +1,6 @@
-import { LIMITER_CEILING, LOOK_AHEAD_S, MAX_OUTPUT_FRAMES } from './constants';
+import { LIMITER_CEILING, LOOK_AHEAD_SECONDS, MAX_OUTPUT_FRAMES } from './constants';
 
-const RELEASE_S: f64 = 0.15;
+const RELEASE_SECONDS: f64 = 0.15;
 
 /**
  * A stereo look-ahead limiter. The gain that a peak needs is held for longer than the look-ahead and then averaged
@@ -20,8 +20,8 @@ export class Limiter {
     private previousPeak: f64 = LIMITER_CEILING;
 
     setSampleRate(sampleRate: f64): void {
-        this.frameCount = Math.floor(LOOK_AHEAD_S * sampleRate) as i32;
-        this.releaseRate = 1 / (RELEASE_S * sampleRate);
+        this.frameCount = Math.floor(LOOK_AHEAD_SECONDS * sampleRate) as i32;
+        this.releaseRate = 1 / (RELEASE_SECONDS * sampleRate);
         this.reset();
     }
 

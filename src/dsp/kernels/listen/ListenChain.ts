@@ -5,7 +5,7 @@ import { Limiter } from './Limiter';
 import { StereoMixer } from './StereoMixer';
 
 /** Time constant of a gain change, and so of the fade in. */
-const GAIN_SMOOTHING_S: f64 = 0.01;
+const GAIN_SMOOTHING_SECONDS: f64 = 0.01;
 const INT16_SCALE: f64 = 32768;
 
 /** Interleaved 16-bit stereo. */
@@ -35,7 +35,7 @@ export class ListenChain {
         this.resampler.reset();
         this.limiter.setSampleRate(sampleRate);
         this.gainRoot = 0;
-        this.smoothingRate = 1 / (GAIN_SMOOTHING_S * sampleRate);
+        this.smoothingRate = 1 / (GAIN_SMOOTHING_SECONDS * sampleRate);
     }
 
     process(sampleCount: i32, targetGain: f64, speed: f64): i32 {

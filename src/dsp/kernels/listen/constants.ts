@@ -6,6 +6,6 @@ export const MAX_SPEED_DEVIATION: f64 = 0.002;
 export const MAX_OUTPUT_FRAMES: i32 = MAX_FRAME_SAMPLES + 8;
 
 /** The limiter's look-ahead, which is also the length of a fade out. At 192 kHz it must fit in MAX_OUTPUT_FRAMES. */
-export const LOOK_AHEAD_S: f64 = 0.01;
+export const LOOK_AHEAD_SECONDS: f64 = 0.01;
 /** -1 dBFS, which leaves room for peaks between samples. */
 export const LIMITER_CEILING: f64 = 0.891;

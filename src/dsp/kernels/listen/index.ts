@@ -18,7 +18,7 @@ export function releaseListen(handle: i32): void {
     chainPool.release(handle);
 }
 
-/** Starts a passage, which fades in. Every channel of the session must then be appended, in stream order. */
+/** Starts a segment, which fades in. Every channel of the session must then be appended, in stream order. */
 export function resetListen(handle: i32, sampleRate: f64): void {
     chains[handle].reset(sampleRate);
 }
@@ -32,7 +32,7 @@ export function processListen(handle: i32, sampleCount: i32, gain: f64, speed: f
     return chains[handle].process(sampleCount, gain, speed);
 }
 
-/** Ends a passage: writes its faded tail to `listenOutput`, and returns the stereo frames written. */
+/** Ends a segment: writes its faded tail to `listenOutput`, and returns the stereo frames written. */
 export function fadeOutListen(handle: i32): i32 {
     return chains[handle].fadeOut();
 }

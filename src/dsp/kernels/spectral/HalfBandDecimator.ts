@@ -84,14 +84,14 @@ export class HalfBandDecimator {
 
     private storeBranch(start: i32, input: f64, output1: f64, output2: f64, output3: f64, output4: f64): void {
         const state = this.state;
-        state[start] = flush(input);
-        state[start + 1] = flush(output1);
-        state[start + 2] = flush(output2);
-        state[start + 3] = flush(output3);
-        state[start + 4] = flush(output4);
+        state[start] = flushToZero(input);
+        state[start + 1] = flushToZero(output1);
+        state[start + 2] = flushToZero(output2);
+        state[start + 3] = flushToZero(output3);
+        state[start + 4] = flushToZero(output4);
     }
 }
 
-function flush(value: f64): f64 {
+function flushToZero(value: f64): f64 {
     return Math.abs(value) < SETTLED_AMPLITUDE ? 0 : value;
 }

@@ -1,11 +1,10 @@
-// The sender's half of the wire format. The app does not import it.
 import type { Kernels } from '@/dsp/kernelInterface';
-import type { AudioFrame } from '../AudioSource';
-import type { Session } from '../session';
-import { AUDIO_KIND, AUDIO_OFFSETS, HEADER_BYTES, TRANSPORT_PLAYING } from './constants';
-import { encodeControl } from './control';
-import { allocateMessage } from './framing';
-import { countChannels } from './sessionMessage';
+import type { AudioFrame } from '@/stream/AudioSource';
+import { countChannels, type Session } from '@/stream/session';
+import { AUDIO_KIND, AUDIO_OFFSETS, HEADER_BYTES, TRANSPORT_PLAYING } from '@/stream/wire/constants';
+import { encodeControl } from '@/stream/wire/control';
+import { allocateMessage } from '@/stream/wire/framing';
+import { packFrame } from './packFrame';
 
 export type OutgoingFrame = Omit<AudioFrame, 'lostSampleCount'>;
 
@@ -18,8 +17,8 @@ export function encodeSession(session: Session): Uint8Array {
 /** Encodes the kernels' `pcm` and `channelFlags`. `sequence` is the count of samples per channel before this frame. */
 export function encodeAudioFrame(kernels: Kernels, frame: OutgoingFrame, sequence: number): Uint8Array {
     const channelCount = countChannels(frame.session.sources);
-    const packedLength = kernels.packFrame(channelCount, frame.sampleCount);
-    const message = allocateMessage(AUDIO_KIND, AUDIO_OFFSETS.channels + packedLength);
+    const packed = packFrame(kernels, channelCount, frame.sampleCount);
+    const message = allocateMessage(AUDIO_KIND, AUDIO_OFFSETS.channels + packed.length);
 
     const view = new DataView(message.buffer, HEADER_BYTES);
     view.setBigInt64(AUDIO_OFFSETS.sequence, BigInt(sequence), true);
@@ -27,6 +26,6 @@ export function encodeAudioFrame(kernels: Kernels, frame: OutgoingFrame, sequenc
     view.setUint16(AUDIO_OFFSETS.sampleCount, frame.sampleCount, true);
     view.setUint16(AUDIO_OFFSETS.channelCount, channelCount, true);
     view.setUint8(AUDIO_OFFSETS.transport, frame.isPlaying ? TRANSPORT_PLAYING : 0);
-    message.set(kernels.wireBytes.subarray(0, packedLength), HEADER_BYTES + AUDIO_OFFSETS.channels);
+    message.set(packed, HEADER_BYTES + AUDIO_OFFSETS.channels);
     return message;
 }
