@@ -51,6 +51,11 @@ export class TestReceiver {
         return [...new Set(this.messages.map(({ type }) => type))];
     }
 
+    /** The backlog in the latest heartbeat. */
+    get backlog() {
+        return this.messages.findLast((message) => message.type === 'heartbeat')?.backlog ?? 0;
+    }
+
     /** Sends a hello, with `fields` in place of its defaults, and returns the reply. */
     async sendHello(receiverId: string, fields: object = {}) {
         this.socket.write(encodeControl({ type: 'hello', version: 1, receiverId, receiverName: 'Test tablet', ...fields }));

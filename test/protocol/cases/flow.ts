@@ -17,6 +17,13 @@ export function defineFlowCases(startSender: StartSender) {
         return { address, reference, receiver };
     }
 
+    async function startWithStalledReceiver() {
+        const receiver = await connectReceiver((await startSender()).address, 'tablet');
+        receiver.ackMode = 'frozen';
+        await waitUntil(() => receiver.backlog > 0);
+        return receiver;
+    }
+
     test('heartbeats arrive among the audio', async () => {
         const receiver = await connectReceiver((await startSender()).address, 'tablet');
         await waitUntil(() => receiver.messages.some((message) => message.type === 'heartbeat' && !message.isIdle));
@@ -29,6 +36,19 @@ export function defineFlowCases(startSender: StartSender) {
 
         await expectIntactAudio(reference, 4);
         expect(receiver.byteCount - receiver.acknowledgedByteCount).toBeLessThan(MAX_IN_FLIGHT_BYTES + IN_FLIGHT_MARGIN_BYTES);
+    });
+
+    test("a stalled receiver's heartbeats report a growing backlog", async () => {
+        const receiver = await startWithStalledReceiver();
+        const initialBacklog = receiver.backlog;
+        await expect(waitUntil(() => receiver.backlog >= initialBacklog + SAMPLE_RATE)).resolves.toBeUndefined();
+    });
+
+    test('the backlog returns to zero once the receiver has caught up', async () => {
+        const receiver = await startWithStalledReceiver();
+        receiver.ackMode = 'normal';
+        await waitUntil(() => receiver.backlog === 0);
+        await expectIntactAudio(receiver);
     });
 
     test('a receiver that stops reading for 3 s catches up with nothing lost', async () => {
