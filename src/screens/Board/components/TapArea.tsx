@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useRef } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, useContext, useRef } from 'react';
 import { type GestureResponderEvent, Pressable, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { CORNER_RADIUS } from '@/components/theme';
@@ -11,6 +11,8 @@ const PressedOutline = styled.View`
     border-color: ${({ theme }) => theme.colours.gridStrong};
     pointer-events: none;
 `;
+
+const TapContext = createContext<() => void>(() => undefined);
 
 /**
  * Fills its parent and reports taps that no control inside it has taken; a drag is not a tap. It is no accessibility
@@ -34,10 +36,19 @@ export default function TapArea({ onTap, children }: PropsWithChildren<{ onTap()
         <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPressIn={handlePressIn} onPress={handlePress}>
             {({ pressed }) => (
                 <>
-                    {children}
+                    <TapContext value={onTap}>{children}</TapContext>
                     {pressed && <PressedOutline style={StyleSheet.absoluteFill} />}
                 </>
             )}
         </Pressable>
     );
+}
+
+/**
+ * Wraps the content of a scroll view that is inside a TapArea, and passes taps to that area's `onTap`. On iOS and Android
+ * a scroll view does not scroll while one of its ancestors is the touch responder.
+ */
+export function NestedTapArea({ children }: PropsWithChildren): ReactElement {
+    const onTap = useContext(TapContext);
+    return <TapArea onTap={onTap}>{children}</TapArea>;
 }

@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
+import { NestedTapArea } from '../../components/TapArea';
 import Layer from '../shared/Layer';
 import useMarks from '../shared/useMarks';
 import type { ModuleViewProps } from '../types';
@@ -12,7 +13,7 @@ import { startPainter } from './painter';
 
 export default function MeterBridge({ context }: ModuleViewProps): ReactElement {
     const layout = useMemo(() => getBridgeLayout(context), [context]);
-    const marks = useMarks(startPainter, context);
+    const marks = useMarks(startPainter, context, undefined, 'immediate');
     const size = { width: layout.width, height: context.height };
     const allStripProps = layout.strips.map((strip, index) => ({ context, layout, strip, marks, index }));
 
@@ -31,5 +32,12 @@ export default function MeterBridge({ context }: ModuleViewProps): ReactElement 
         </View>
     );
 
-    return layout.width > context.width ? <ScrollView horizontal persistentScrollbar tabIndex={0}>{bridge}</ScrollView> : bridge;
+    if (layout.width <= context.width) {
+        return bridge;
+    }
+    return (
+        <ScrollView horizontal persistentScrollbar tabIndex={0} contentContainerStyle={size}>
+            <NestedTapArea>{bridge}</NestedTapArea>
+        </ScrollView>
+    );
 }
