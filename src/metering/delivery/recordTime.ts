@@ -1,11 +1,9 @@
 import type { Session } from '@/stream/session';
 import { formatClockTime, formatTimecode, type TimecodeClock } from '@/utility/timecode';
-import { type MeasurementOptions, RECORDS_PER_SECOND } from '../loudness/types';
-
-type Mode = MeasurementOptions['mode'];
+import { type MeasurementMode, RECORDS_PER_SECOND } from '../loudness/types';
 
 /** The clock that records are filed by: the session's timecode, or elapsed time in continuous mode. */
-export function getRecordClock(session: Session, mode: Mode): TimecodeClock {
+export function getRecordClock(session: Session, mode: MeasurementMode): TimecodeClock {
     if (mode === 'timecode') {
         return session;
     }
@@ -14,7 +12,7 @@ export function getRecordClock(session: Session, mode: Mode): TimecodeClock {
 }
 
 /** The start of `record`: timecode, or HH:MM:SS.t of elapsed time in continuous mode. */
-export function formatRecordTime(record: number, session: Session, mode: Mode): string {
+export function formatRecordTime(record: number, session: Session, mode: MeasurementMode): string {
     if (mode === 'timecode') {
         return formatTimecode(record * session.sampleRate / RECORDS_PER_SECOND, session);
     }

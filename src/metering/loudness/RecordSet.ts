@@ -2,9 +2,7 @@ import type { MeasuredSource } from './MeasuredSources';
 import { ProgrammeRecord } from './record/ProgrammeRecord';
 import { MAX_PAGE_COUNT } from './record/RecordStore';
 import type { PlayedSpan, RecordMeasurement } from './SourceMeter';
-import type { MeasurementOptions, RecordRange } from './types';
-
-type Mode = MeasurementOptions['mode'];
+import type { MeasurementMode, RecordRange } from './types';
 
 /** Everything that one Reset clears: each source's programme record in each mode. A forgotten source's records go with it. */
 export class RecordSet {
@@ -18,11 +16,11 @@ export class RecordSet {
     constructor(private readonly continuousOrigin: number) {}
 
     /** The number that this set gives to `clockRecord` of the mode's clock. */
-    getRecordNumber(mode: Mode, clockRecord: number): number {
+    getRecordNumber(mode: MeasurementMode, clockRecord: number): number {
         return mode === 'continuous' ? clockRecord - this.continuousOrigin : clockRecord;
     }
 
-    getProgramme(mode: Mode, source: MeasuredSource): ProgrammeRecord {
+    getProgramme(mode: MeasurementMode, source: MeasuredSource): ProgrammeRecord {
         let programme = this.programmes[mode].get(source);
         if (!programme) {
             programme = new ProgrammeRecord();
@@ -31,7 +29,7 @@ export class RecordSet {
         return programme;
     }
 
-    write(mode: Mode, source: MeasuredSource, clockRecord: number, span: PlayedSpan, measurement: RecordMeasurement): void {
+    write(mode: MeasurementMode, source: MeasuredSource, clockRecord: number, span: PlayedSpan, measurement: RecordMeasurement): void {
         const programme = this.getProgramme(mode, source);
         programme.write(this.getRecordNumber(mode, clockRecord), span, measurement);
         this.isEmpty = false;
@@ -43,11 +41,11 @@ export class RecordSet {
         }
     }
 
-    raiseMaxima(mode: Mode, source: MeasuredSource, clockRecord: number, measurement: RecordMeasurement): void {
+    raiseMaxima(mode: MeasurementMode, source: MeasuredSource, clockRecord: number, measurement: RecordMeasurement): void {
         this.getProgramme(mode, source).raiseMaxima(this.getRecordNumber(mode, clockRecord), measurement);
     }
 
-    markGap(mode: Mode, source: MeasuredSource, { start, end }: RecordRange): void {
+    markGap(mode: MeasurementMode, source: MeasuredSource, { start, end }: RecordRange): void {
         this.getProgramme(mode, source).markGap(this.getRecordNumber(mode, start), this.getRecordNumber(mode, end));
     }
 }

@@ -5,14 +5,14 @@ import type { ProgrammeRecord } from './record/ProgrammeRecord';
 import { getRecordAt, RecordCursor } from './RecordCursor';
 import { RecordSet } from './RecordSet';
 import type { SourceMeter } from './SourceMeter';
-import { RECORDS_PER_SECOND, type LoudnessReading, type MeasurementOptions, type RecordRange } from './types';
+import { RECORDS_PER_SECOND, type LoudnessReading, type MeasurementMode, type MeasurementOptions, type RecordRange } from './types';
 
 /** A reset can be undone until ten more minutes have been recorded. */
 const UNDO_RECORD_COUNT = 600 * RECORDS_PER_SECOND;
 
 /** Follows the transport, cuts frames at record boundaries and writes what the meters measured. A pass is a run with no jump. */
 export class Recorder {
-    private mode: MeasurementOptions['mode'] = 'timecode';
+    private mode: MeasurementMode = 'timecode';
     private isPaused = false;
     private transport: Transport | null = null;
     /** The clock of continuous mode: the samples recorded or lost in that mode. */
@@ -41,14 +41,14 @@ export class Recorder {
 
     processFrame(frame: AudioFrame): void {
         const { position, sampleCount, isPlaying, lostSampleCount } = frame;
-        const before = this.transport;
+        const previous = this.transport;
         this.transport = { position: isPlaying ? position + sampleCount : position, isPlaying };
 
-        if (before && (lostSampleCount > 0 || this.isJump(before, frame))) {
+        if (previous && (lostSampleCount > 0 || this.isJump(previous, frame))) {
             this.endPass();
             this.sources.meters.forEach((meter) => meter.markSplice());
             if (lostSampleCount > 0 && !this.isPaused) {
-                this.markLostAudio(before, frame);
+                this.markLostAudio(previous, frame);
             }
         }
         if (this.getState() === 'recording') {
@@ -106,8 +106,8 @@ export class Recorder {
     }
 
     /** Continuous mode ignores the transport, because a host with no clock reports no usable position. */
-    private isJump(before: Transport, { position, isPlaying }: AudioFrame): boolean {
-        return this.mode === 'timecode' && isPlaying && (!before.isPlaying || position !== before.position);
+    private isJump(previous: Transport, { position, isPlaying }: AudioFrame): boolean {
+        return this.mode === 'timecode' && isPlaying && (!previous.isPlaying || position !== previous.position);
     }
 
     private startPass(transportPosition: number): RecordCursor {
@@ -166,14 +166,14 @@ export class Recorder {
         });
     }
 
-    private markLostAudio(before: Transport, frame: AudioFrame): void {
+    private markLostAudio(previous: Transport, frame: AudioFrame): void {
         let ranges: RecordRange[];
         if (this.mode === 'continuous') {
             ranges = [getTouchedRecords(this.continuousPosition, this.continuousPosition + frame.lostSampleCount, this.sampleRate)];
             this.continuousPosition += frame.lostSampleCount;
         } else {
             const master = this.sources.find(frame.session.sources[0].id);
-            ranges = findLostRanges(before, frame, master ? this.readProgramme(master).played.getExtent() : null);
+            ranges = findLostRanges(previous, frame, master ? this.readProgramme(master).played.getExtent() : null);
         }
         ranges.forEach((range) => this.sources.all.forEach((source) => this.markGap(source, range)));
         this.onDiscontinuity();

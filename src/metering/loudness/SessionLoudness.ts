@@ -11,6 +11,10 @@ import {
     type MeasurementOptions, type ProgrammeFigures, type RecordRange, type TruePeakOver,
 } from './types';
 
+function isSameProgramme(first: Session, second: Session): boolean {
+    return first.senderId === second.senderId && first.sampleRate === second.sampleRate && first.sources[0].id === second.sources[0].id;
+}
+
 /** Loudness, true peak and the programme record of every source of a session. docs/measurement.md states the rules. */
 export class SessionLoudness implements LoudnessQueries {
     private session: Session | null = null;
@@ -28,9 +32,9 @@ export class SessionLoudness implements LoudnessQueries {
         this.sources = new MeasuredSources(kernels);
     }
 
-    /** Another sender or sample rate means another project, so every record starts empty. */
+    /** With another sender, sample rate or master, every record starts empty. */
     setSession(session: Session): void {
-        if (session.senderId !== this.session?.senderId || session.sampleRate !== this.session.sampleRate) {
+        if (!this.session || !isSameProgramme(this.session, session)) {
             this.release();
             this.recorder = new Recorder(this.sources, session.sampleRate, () => this.historyRevision++);
             this.recorder.configure(this.options);

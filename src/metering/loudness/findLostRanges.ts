@@ -14,24 +14,24 @@ export function getTouchedRecords(start: number, end: number, sampleRate: number
 }
 
 /**
- * The records in which the audio lost between `before` and `frame` may lie. If the transport also jumped, the time of the jump is
+ * The records in which the audio lost between `previous` and `frame` may lie. If the transport also jumped, the time of the jump is
  * unknown, so both sides count; but not beyond `extent` and the two positions, where there may be no programme to replay.
  */
-export function findLostRanges(before: Transport, frame: AudioFrame, extent: RecordRange | null): RecordRange[] {
+export function findLostRanges(previous: Transport, frame: AudioFrame, extent: RecordRange | null): RecordRange[] {
     const { position, isPlaying, lostSampleCount, session: { sampleRate } } = frame;
-    const advance = position - before.position;
-    const hasPlayedThrough = before.isPlaying && isPlaying && advance === lostSampleCount;
-    const hasStartedOrStopped = before.isPlaying !== isPlaying && advance >= 0 && advance <= lostSampleCount;
-    if (hasPlayedThrough || hasStartedOrStopped) {
-        return advance > 0 ? [getTouchedRecords(before.position, position, sampleRate)] : [];
+    const advance = position - previous.position;
+    // If the transport was stopped at either end, it may have played for any part of the loss.
+    const minimumAdvance = previous.isPlaying && isPlaying ? lostSampleCount : 0;
+    if (advance >= minimumAdvance && advance <= lostSampleCount) {
+        return advance > 0 ? [getTouchedRecords(previous.position, position, sampleRate)] : [];
     }
 
-    const afterLastFrame = getTouchedRecords(before.position, before.position + lostSampleCount, sampleRate);
+    const afterLastFrame = getTouchedRecords(previous.position, previous.position + lostSampleCount, sampleRate);
     const beforeThisFrame = getTouchedRecords(position - lostSampleCount, position, sampleRate);
     const knownStart = Math.min(extent?.start ?? Infinity, afterLastFrame.start, getRecordAt(position, sampleRate));
     const knownEnd = Math.max(extent?.end ?? -Infinity, afterLastFrame.start + 1, beforeThisFrame.end);
     const ranges: RecordRange[] = [];
-    if (before.isPlaying) {
+    if (previous.isPlaying) {
         ranges.push({ start: afterLastFrame.start, end: Math.min(afterLastFrame.end, knownEnd) });
     }
     if (isPlaying && knownStart < beforeThisFrame.end) {

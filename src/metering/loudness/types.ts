@@ -7,9 +7,11 @@ export interface RecordRange {
     end: number;
 }
 
+/** In continuous mode records are numbered from 0 as audio arrives, whatever the transport does. */
+export type MeasurementMode = 'timecode' | 'continuous';
+
 export interface MeasurementOptions {
-    /** In continuous mode records are numbered from 0 as audio arrives, whatever the transport does. */
-    mode: 'timecode' | 'continuous';
+    mode: MeasurementMode;
     isPaused: boolean;
     /** The first record measured, or null for the start of the programme. */
     inRecord: number | null;

@@ -71,7 +71,11 @@ export class TruePeakDetector {
             const bounds: SignalBounds = channelBounds[channel];
             bounds.measure(samples, start, (channelFlags & CHANNEL_SILENT) !== 0 ? 0 : sampleCount);
             this.peak.raise(bounds.maxMagnitude, channel);
-            this.isClipped = this.isClipped || (channelFlags & CHANNEL_CLIPPED) !== 0;
+            if ((channelFlags & CHANNEL_CLIPPED) !== 0) {
+                this.isClipped = true;
+                // A NaN is sent as a clipped zero, and must still be listed as an over.
+                this.peak.raise(1, channel);
+            }
         }
         for (let channel: i32 = 0; channel < this.channelCount; channel++) {
             this.interpolateChannel(samples, (firstChannel + channel) * PCM_STRIDE + offset, sampleCount, channel);

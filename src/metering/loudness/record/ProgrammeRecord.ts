@@ -22,7 +22,7 @@ export class ProgrammeRecord {
     readonly powerChanges = new Emitter<number>();
 
     /** The start of a record in which a pass ended. A pass that resumes at the same sample completes it. */
-    private unfinished: { record: number; to: number; power: number } | null = null;
+    private partialRecord: { record: number; to: number; power: number } | null = null;
     /** The delayed peak of the record just replaced by the same audio, kept until the pass has measured that peak again. */
     private displacedPeak: { amplitude: number; flags: number } | null = null;
 
@@ -37,15 +37,18 @@ export class ProgrammeRecord {
             return;
         }
 
-        const earlierPart = this.unfinished?.record === record && this.unfinished.to === from ? this.unfinished : null;
+        const earlierPart = this.partialRecord?.record === record && this.partialRecord.to === from ? this.partialRecord : null;
         const isPlayedFromStart = from === 0 || earlierPart !== null;
         const power = measurement.power + (earlierPart?.power ?? 0);
-        this.unfinished = isPlayedFromStart && to < span.length ? { record, to, power } : null;
+        this.partialRecord = isPlayedFromStart && to < span.length ? { record, to, power } : null;
         if (isPlayedFromStart && to === span.length) {
             this.writeWholeRecord(record, power, span.preRollRecordCount);
+        } else if (this.isGapAtProgrammeEnd(record, span)) {
+            this.gaps.delete(record, record + 1);
+            this.played.delete(record, record + 1);
         }
         this.raiseMaxima(record, measurement);
-        this.store.evictOldest(this.forgetRecord);
+        this.store.evictOldest(this.handleEviction);
     }
 
     /** All that a partly played record may do. Repeating it as the record grows gives the same result as doing it once. */
@@ -68,6 +71,16 @@ export class ProgrammeRecord {
     markGap(start: number, end: number): void {
         this.gaps.add(start, end);
         this.played.add(start, end);
+    }
+
+    /** A programme can start or end inside a record. No replay covers that record in full, so playing its inner part heals it. */
+    private isGapAtProgrammeEnd(record: number, { from, to, length }: PlayedSpan): boolean {
+        const extent = this.played.getExtent();
+        const [storedPower] = this.store.readPowers(record, record + 1);
+        if (!extent || extent.end - extent.start === 1 || !Number.isNaN(storedPower)) {
+            return false;
+        }
+        return (record === extent.start && to === length) || (record === extent.end - 1 && from === 0);
     }
 
     private writeWholeRecord(record: number, power: number, preRollRecordCount: number): void {
@@ -132,7 +145,7 @@ export class ProgrammeRecord {
     }
 
     /** Removes an evicted record from every window, along with the gap that leads up to it. */
-    private readonly forgetRecord = (record: number, page: RecordPage): void => {
+    private readonly handleEviction = (record: number, page: RecordPage): void => {
         this.setPower(record, page, NO_POWER);
         this.recomputeMaxMomentary(record);
         if (page.firstIndex === page.endIndex) {

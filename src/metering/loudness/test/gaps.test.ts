@@ -39,6 +39,12 @@ describe('30 s lost during playback', () => {
         expect(fixture.getFigures()).toMatchObject({ gapCount: 0, gapSeconds: 0, measuredSeconds: 34 });
     });
 
+    test('keeps the records that a replay covers only in part', () => {
+        fixture.playTone(-23, 2.05, 31.95);
+        fixture.play({}, 31.95, 32, { isPlaying: false });
+        expect(fixture.getFigures()).toMatchObject({ gapCount: 2, gapSeconds: 0.2 });
+    });
+
     test('does not count outside the in and out points', () => {
         fixture.configure({ inRecord: 320 });
         expect(fixture.getFigures().gapCount).toBe(0);
@@ -93,6 +99,30 @@ test('a loss with the transport stopped is no gap', () => {
     fixture.play({}, 2, 2.1, { isPlaying: false });
     fixture.play({}, 2, 2.1, loseSeconds(30, false));
     expect(fixture.getFigures().gapCount).toBe(0);
+});
+
+test('a loss during which the transport started and stopped again is a gap between the two positions', () => {
+    fixture.playTone(-23, 0, 2);
+    fixture.play({}, 2, 2.1, { isPlaying: false });
+    fixture.play({}, 5, 5.1, loseSeconds(30, false));
+    expect(listGapSeconds(-5, 40)).toEqual([2, 3, 4]);
+});
+
+describe('in a programme that starts and ends inside a record', () => {
+    test('a loss of its end is healed by playing it again', () => {
+        fixture.playTone(-23, 0.05, 2);
+        fixture.play({}, 4.05, 4.15, loseSeconds(30, false));
+        fixture.playTone(-23, 0.05, 4.05);
+        fixture.play({}, 4.05, 4.15, { isPlaying: false });
+        expect(fixture.getFigures()).toMatchObject({ gapCount: 0, unplayedSeconds: 0, measuredSeconds: 3.9 });
+    });
+
+    test('a loss of its start is healed by playing it again', () => {
+        fixture.play({}, 0.05, 0.15, { isPlaying: false });
+        fixture.playTone(-23, 2, 4.05, loseSeconds(30));
+        fixture.playTone(-23, 0.05, 4.05);
+        expect(fixture.getFigures()).toMatchObject({ gapCount: 0, unplayedSeconds: 0, measuredSeconds: 3.9 });
+    });
 });
 
 test('a loss while paused is no gap', () => {

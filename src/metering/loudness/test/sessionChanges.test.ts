@@ -53,6 +53,19 @@ describe('when the session changes', () => {
         expect([fixture.getFigures('master').measuredSeconds, fixture.getFigures('music').measuredSeconds]).toEqual([1, 0]);
     });
 
+    test('another master empties the records of the stems', () => {
+        fixture.loudness.setSession(createSession(['other-master', 'music'].map((id) => ({ id, format: 'stereo' }))));
+        expect(fixture.loudness.getExtent('music')).toBeNull();
+    });
+
+    test('a master that returns has no gap for the time that another was played', () => {
+        fixture.session = createSession([{ id: 'other-master', format: 'stereo' }]);
+        fixture.playTone(-23, 0, 3);
+        fixture.session = createStereoSession([]);
+        fixture.playTone(-23, 0, 1);
+        expect(fixture.getFigures()).toMatchObject({ measuredSeconds: 1, gapCount: 0 });
+    });
+
     test.each([{ sampleRate: 96000 }, { senderId: 'other' }])('%j empties every record, beyond undoing', (change) => {
         fixture.loudness.reset();
         fixture.playTone(-23, 1.03, 2);

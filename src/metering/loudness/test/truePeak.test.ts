@@ -111,13 +111,13 @@ describe('overs', () => {
 });
 
 describe('a sample that the sender clipped', () => {
-    function playClippedFrame() {
+    function playClippedFrame(levelDbfs = 0) {
         const fixture = new LoudnessFixture();
         const processFrame = (frame) => {
             kernels.channelFlags[1] = CHANNEL_CLIPPED;
             fixture.loudness.processFrame(frame);
         };
-        playSignals({ processFrame }, fixture.session, { master: createStereoTone(0) }, { fromSeconds: 0.5, toSeconds: 0.51 });
+        playSignals({ processFrame }, fixture.session, { master: createStereoTone(levelDbfs) }, { fromSeconds: 0.5, toSeconds: 0.51 });
         return fixture;
     }
 
@@ -125,6 +125,11 @@ describe('a sample that the sender clipped', () => {
         const fixture = playClippedFrame();
         expect(fixture.getFigures().isClipped).toBe(true);
         expect(fixture.loudness.listOvers('master', -1, 10)).toMatchObject([{ record: 5, isClipped: true }]);
+    });
+
+    test('is an over at full scale even if it was sent as zero, as NaN is', () => {
+        const overs = playClippedFrame(-23).loudness.listOvers('master', -1, 10);
+        expect(overs).toEqual([{ record: 5, truePeak: 0, channel: 1, isClipped: true }]);
     });
 
     test('is forgotten when its record is replaced', () => {
