@@ -47,6 +47,20 @@ test('the command prints one line of JSON for a path relative to where npm was r
     expect(JSON.parse(command.output.stdout)).toEqual({ format: 'stereo', integrated: level, lra: 0, maxM: level, maxS: null, truePeak: level });
 });
 
+test('a file shorter than a window is not reported as silent', async () => {
+    const command = startCommand('companion/cli/measure.ts', [writeTemporaryFile(encodeWav({ signals: [TONE, TONE], seconds: 0.5 }))]);
+    await command.exitCode;
+    expect(command.output.stdout.split('\n')).toEqual([
+        'mix.wav: stereo, 48000 Hz, 0.5 s',
+        'Integrated      −23.0 LUFS',
+        'Loudness range      — (needs 3 s of audio)',
+        'Max momentary   −23.0 LUFS',
+        'Max short-term      — (needs 3 s of audio)',
+        'True peak       −23.0 dBTP',
+        '',
+    ]);
+});
+
 test('the command fails with one line, free of control characters, for a missing file', async () => {
     const command = startCommand('companion/cli/measure.ts', ['\u001b[2Jmissing.wav']);
     expect(await command.exitCode).toBe(1);

@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { interpretedKernels } from '@/dsp/interpretedKernels';
+import { isLraSettled } from '@/metering/delivery/verdict';
 import type { ProgrammeFigures } from '@/metering/loudness/types';
 import { SPEAKERS } from '@/stream/formats';
 import { formatLevel, formatSignedLevel } from '@/utility/formatNumber';
@@ -26,18 +27,21 @@ const OPTIONS = {
     ...RAW_FORMAT_OPTIONS,
 } as const;
 
-/** EBU Tech 3341 treats a loudness range as unsettled for this long. */
-const LRA_SETTLING_SECONDS = 60;
+const MOMENTARY_SECONDS = 0.4;
+const SHORT_TERM_SECONDS = 3;
 
 function formatFigures(figures: ProgrammeFigures): string {
-    const rows = [
-        ['Integrated', formatLevel(figures.integrated), 'LUFS'],
-        ['Loudness range', formatLevel(figures.lra), figures.measuredSeconds < LRA_SETTLING_SECONDS ? 'LU (unsettled: under 60 s)' : 'LU'],
-        ['Max momentary', formatLevel(figures.maxM), 'LUFS'],
-        ['Max short-term', formatLevel(figures.maxS), 'LUFS'],
-        ['True peak', formatSignedLevel(figures.truePeak), 'dBTP'],
+    const rows: Array<[name: string, value: string, unit: string, windowSeconds: number]> = [
+        ['Integrated', formatLevel(figures.integrated), 'LUFS', MOMENTARY_SECONDS],
+        ['Loudness range', formatLevel(figures.lra), isLraSettled(figures) ? 'LU' : 'LU (unsettled: under 60 s)', SHORT_TERM_SECONDS],
+        ['Max momentary', formatLevel(figures.maxM), 'LUFS', MOMENTARY_SECONDS],
+        ['Max short-term', formatLevel(figures.maxS), 'LUFS', SHORT_TERM_SECONDS],
+        ['True peak', formatSignedLevel(figures.truePeak), 'dBTP', 0],
     ];
-    return rows.map(([name, value, unit]) => `${name.padEnd(15)}${value.padStart(6)} ${unit}`).join('\n');
+    return rows.map(([name, value, unit, windowSeconds]) => {
+        const [figure, suffix] = figures.measuredSeconds < windowSeconds ? ['—', `(needs ${windowSeconds} s of audio)`] : [value, unit];
+        return `${name.padEnd(15)}${figure.padStart(6)} ${suffix}`;
+    }).join('\n');
 }
 
 runCommand(async () => {

@@ -6,7 +6,7 @@ import { waitUntil } from './waitUntil';
 
 /** Starts a command of this package, given by its path from the root. It is stopped when the current test ends. */
 export function startCommand(scriptPath: string, args: string[], env: Record<string, string> = {}) {
-    const child = spawn(process.execPath, ['--import', 'tsx', scriptPath, ...args], {
+    const child = spawn(process.execPath, ['companion/cli/runBundled.js', scriptPath, ...args], {
         cwd: resolve(__dirname, '../..'),
         env: { ...process.env, XDG_CONFIG_HOME: createTemporaryDirectory(), ...env },
     });

@@ -11,6 +11,7 @@ const STEREO = { signals: [() => 0.5, () => -0.25] };
 const FORMAT = encodeFormatChunk(STEREO);
 const SAMPLES = encodeSamples(STEREO);
 const DATA = encodeChunk('data', SAMPLES);
+const TWO_SECONDS = encodeSamples({ ...STEREO, seconds: 2 });
 const ODD_CHUNK = encodeChunk('note', Buffer.from('odd'));
 const UNKNOWN_LENGTH = 0xffffffff;
 
@@ -47,6 +48,8 @@ test.each([
     ['an odd chunk with no pad byte', encodeRiff([FORMAT, ODD_CHUNK.subarray(0, -1), DATA])],
     ['a letter for a pad byte', encodeRiff([FORMAT, ODD_CHUNK.subarray(0, -1), Buffer.from('x'), DATA])],
     ['a chunk after the audio', encodeRiff([FORMAT, DATA, ODD_CHUNK])],
+    ['a large ID3 tag after its end', Buffer.concat([encodeWav(STEREO), Buffer.alloc(1e6, 'ID3')])],
+    ['padding to a disk block after its end', Buffer.concat([encodeWav(STEREO)], 65536)],
     ['its format after the audio', encodeRiff([DATA, FORMAT])],
     ['the lengths that FFmpeg writes to a pipe', encodeRiff([FORMAT, encodeChunk('data', SAMPLES, UNKNOWN_LENGTH)], 'RIFF', UNKNOWN_LENGTH)],
     ['placeholder lengths of 2 GiB', encodeRiff([FORMAT, encodeChunk('data', SAMPLES, 0x7ffff000)], 'RIFF', 0x7ffff024)],
@@ -94,6 +97,8 @@ test.each([
     [/^mix.wav: It is empty/, Buffer.alloc(0)],
     [/not a WAV file/, Buffer.from('fLaC, or any other format')],
     [/promises 0.010 s of audio, but it holds 0.005 s/, encodeWav(STEREO).subarray(0, -SAMPLES.length / 2)],
+    [/unfinished or damaged: 576000 bytes follow/, Buffer.concat([encodeWav(STEREO), TWO_SECONDS])],
+    [/damaged: 576000 bytes follow/, encodeRiff([encodeDs64Chunk(SAMPLES.length), FORMAT, DATA, TWO_SECONDS], 'RF64', UNKNOWN_LENGTH)],
     [/no data chunk/, encodeWav(STEREO).subarray(0, 40)],
     [/no format chunk/, encodeRiff([DATA])],
     [/holds no audio/, encodeRiff([FORMAT, encodeChunk('data', Buffer.alloc(0)), ODD_CHUNK])],

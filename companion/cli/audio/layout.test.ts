@@ -39,6 +39,10 @@ test.each([
     expect(() => resolveLayout(channelCount, channelMask)).toThrow(expectedMessage);
 });
 
+test('a lone LFE channel is taken as mono, with a notice', () => {
+    expect(resolveLayout(1, 0x8)).toEqual({ format: 'mono', speakers: ['M'], notice: expect.stringContaining('measured as mono') });
+});
+
 test('a channel list overrides the mask', () => {
     const speakers = ['L', 'C', 'R', 'Ls', 'Rs', 'LFE'];
     expect(resolveLayout(6, 0x3f, speakers)).toEqual({ format: '5.1', speakers });

@@ -14,6 +14,7 @@ const MASK_SPEAKERS: Array<Speaker | null> = [
     'L', 'R', 'C', 'LFE', 'Lrs', 'Rrs', 'Lw', 'Rw', null, 'Lss', 'Rss', null, 'Ltf', null, 'Rtf', 'Ltr', null, 'Rtr',
 ];
 
+const FRONT_BITS = 0x7;
 const SIDE_AND_BACK_BITS = 0x630;
 
 /** With one surround pair, WAV may call it "back" or "side". */
@@ -23,7 +24,7 @@ const LONE_SURROUNDS: Partial<Record<Speaker, Speaker>> = { Lrs: 'Ls', Rrs: 'Rs'
 const TOP_MIDDLE_MASKS = [0x63f, 0x2d6ff];
 
 /** Formats that a channel count identifies, and that have one order in WAV files. From 7.1 up, sides and rears come in either. */
-const UNMASKED_FORMATS: Format[] = ['mono', 'stereo', 'LCR', 'quad', '5.1'];
+const UNMASKED_FORMATS: Format[] = ['stereo', 'LCR', 'quad', '5.1'];
 
 function getMaskSpeakers(channelCount: number, channelMask: number): Speaker[] {
     const maskSpeakers = MASK_SPEAKERS.filter((_, bit) => channelMask & (1 << bit));
@@ -58,15 +59,23 @@ function getUnmaskedLayout(channelCount: number): Layout {
     return { format, speakers, notice: channelCount > 2 ? describeAssumption('It has no channel mask', speakers) : undefined };
 }
 
+/** Programs mark a mono file as left, right or centre. */
+function getMonoLayout(channelMask: number): Layout {
+    const notice = 'Its channel mask names an LFE, surround or height speaker, but a single channel is measured as mono.';
+    return { format: 'mono', speakers: FORMAT_SPEAKERS.mono, notice: (channelMask & ~FRONT_BITS) === 0 ? undefined : notice };
+}
+
 function describeAssumption(cause: string, speakers: readonly Speaker[]): string {
     return `${cause}, so it is read as ${speakers.join()}. Use --channels if that is wrong.`;
 }
 
 /** Returns the layout that `listedSpeakers` gives, or else the one that the file's channel mask does. */
 export function resolveLayout(channelCount: number, channelMask: number, listedSpeakers?: Speaker[]): Layout {
+    if (!listedSpeakers && channelCount === 1) {
+        return getMonoLayout(channelMask);
+    }
     if (!listedSpeakers) {
-        // Programs disagree on the bit for a single channel.
-        return channelMask === 0 || channelCount === 1 ? getUnmaskedLayout(channelCount) : getMaskLayout(channelCount, channelMask);
+        return channelMask === 0 ? getUnmaskedLayout(channelCount) : getMaskLayout(channelCount, channelMask);
     }
     const format = findFormat(listedSpeakers);
     if (!format || listedSpeakers.length !== channelCount) {

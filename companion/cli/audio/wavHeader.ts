@@ -1,6 +1,7 @@
 import type { FrameRate } from '@/stream/session';
 import { UsageError } from '../command';
 import type { ByteSource } from './ByteSource';
+import { getBlockAlign } from './encodings';
 import { hasUnrenderedTracks, parseFormatChunk, parseFrameRate, parseStartTime, type WavFormat } from './wavChunks';
 
 const RIFF_HEADER_BYTES = 12;
@@ -19,8 +20,13 @@ export interface AudioHeader extends WavFormat {
     frameRate?: FrameRate;
 }
 
-/** Metadata chunks by id. */
-type Chunks = Map<string, Buffer>;
+interface RiffContents {
+    /** Metadata chunks by id. */
+    chunks: Map<string, Buffer>;
+    data?: Pick<AudioHeader, 'dataOffset' | 'dataLength'>;
+    /** The offset after the last chunk. */
+    declaredEnd: number;
+}
 
 export async function isWav(source: ByteSource): Promise<boolean> {
     return /^(RIFF|RF64|BW64)....WAVE/s.test((await source.read(0, RIFF_HEADER_BYTES)).toString('latin1'));
@@ -51,9 +57,9 @@ async function hasPadByte(source: ByteSource, offset: number): Promise<boolean> 
     return !CHUNK_ID_PATTERN.test(text) || ['data', ...METADATA_CHUNK_IDS].includes(text.slice(1));
 }
 
-async function readChunks(source: ByteSource): Promise<{ chunks: Chunks; data?: Pick<AudioHeader, 'dataOffset' | 'dataLength'> }> {
+async function readChunks(source: ByteSource): Promise<RiffContents> {
     const riffEnd = CHUNK_HEADER_BYTES + (await source.read(0, RIFF_HEADER_BYTES)).readUInt32LE(4);
-    const chunks: Chunks = new Map();
+    const chunks = new Map<string, Buffer>();
     let data;
     let offset = RIFF_HEADER_BYTES;
     let endOffset = source.size;
@@ -61,7 +67,7 @@ async function readChunks(source: ByteSource): Promise<{ chunks: Chunks; data?: 
     for (let chunkCount = 0; chunkCount < MAX_CHUNK_COUNT && offset < endOffset; chunkCount++) {
         const header = await source.read(offset, CHUNK_HEADER_BYTES);
         const id = header.toString('latin1', 0, 4);
-        if (header.length < CHUNK_HEADER_BYTES) {
+        if (header.length < CHUNK_HEADER_BYTES || (data && !CHUNK_ID_PATTERN.test(id))) {
             break;
         }
         offset += CHUNK_HEADER_BYTES;
@@ -81,12 +87,21 @@ async function readChunks(source: ByteSource): Promise<{ chunks: Chunks; data?: 
         offset += length;
         offset += length % 2 === 1 && await hasPadByte(source, offset) ? 1 : 0;
     }
-    return { chunks, data };
+    return { chunks, data, declaredEnd: offset };
+}
+
+/** A recorder that stopped without its last update of the header leaves audio past the declared end. A tag there is harmless. */
+async function hasUndeclaredAudio(source: ByteSource, declaredEnd: number, format: WavFormat): Promise<boolean> {
+    const bytesPerSecond = getBlockAlign(format) * format.sampleRate;
+    if (!source.isSeekable || source.size - declaredEnd < bytesPerSecond) {
+        return false;
+    }
+    return !/^\0?(ID3|LIST)/i.test((await source.read(declaredEnd, 5)).toString('latin1'));
 }
 
 /** Reads the header of a WAV, BWF, RF64 or BW64 file, for which `isWav` is true. */
 export async function readWavHeader(source: ByteSource): Promise<AudioHeader> {
-    const { chunks, data } = await readChunks(source);
+    const { chunks, data, declaredEnd } = await readChunks(source);
     const formatChunk = chunks.get('fmt ');
     if (!formatChunk || !data) {
         throw new UsageError(`It has no ${formatChunk ? 'data' : 'format'} chunk, so the file is truncated or damaged.`);
@@ -94,6 +109,11 @@ export async function readWavHeader(source: ByteSource): Promise<AudioHeader> {
     if (hasUnrenderedTracks(chunks.get('chna'))) {
         throw new UsageError('It is an ADM file with unrendered objects, not speaker feeds. Render it first, for example to 7.1.4.');
     }
+    const format = parseFormatChunk(formatChunk);
+    if (await hasUndeclaredAudio(source, declaredEnd, format)) {
+        const cause = `${source.size - declaredEnd} bytes follow the end that its header gives`;
+        throw new UsageError(`It is unfinished or damaged: ${cause}. Export it again, or repair it with ffmpeg -ignore_length 1.`);
+    }
     const startTime = parseStartTime(chunks.get('bext'));
-    return { ...parseFormatChunk(formatChunk), ...data, startTime, frameRate: parseFrameRate(chunks.get('iXML')) };
+    return { ...format, ...data, startTime, frameRate: parseFrameRate(chunks.get('iXML')) };
 }

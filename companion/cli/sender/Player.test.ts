@@ -77,3 +77,21 @@ test('a source keeps its id only for the same file', async () => {
     expect(again.source.id).toBe(first.source.id);
     expect(other.source.id).not.toBe(first.source.id);
 });
+
+test('the master has a new id when a stem moves', async () => {
+    const args = [writeFile({ startTime: ONE_HOUR }), '--stem', `FX=${writeFile({ startTime: ONE_HOUR + 500 })}`];
+    const [[aligned], [unaligned]] = await Promise.all([openArguments(...args), openArguments(...args, '--ignore-start-times')]);
+    expect(unaligned.source.id).not.toBe(aligned.source.id);
+});
+
+test('the master has a new id when a raw file is read in another encoding', async () => {
+    const args = [writeTemporaryFile(Buffer.alloc(600), 'mix.raw'), '--rate', '48000', '--channels', 'M', '--encoding'];
+    const [[first], [second]] = await Promise.all([openArguments(...args, 's16le'), openArguments(...args, 's24le')]);
+    expect(second.source.id).not.toBe(first.source.id);
+});
+
+test('a stem keeps its id when its file is replaced', async () => {
+    const master = writeFile();
+    const [[, first], [, second]] = await Promise.all([writeFile(), writeFile()].map((stem) => openArguments(master, `--stem=FX=${stem}`)));
+    expect(second.source.id).toBe(first.source.id);
+});

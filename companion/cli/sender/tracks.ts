@@ -5,7 +5,7 @@ import type { Source } from '@/stream/session';
 import { formatClockTime } from '@/utility/timecode';
 import { AudioInput } from '../audio/AudioInput';
 import { UsageError, resolveUserPath } from '../command';
-import type { SendOptions, TrackOptions } from './options';
+import type { SendOptions } from './options';
 import { hashText } from './storage';
 
 /** One input, placed on the session's timeline. */
@@ -17,13 +17,15 @@ export interface Track {
     notice?: string;
 }
 
-/** The app keeps a programme's loudness by source id, so the id is the same only while the audio is. */
-function createSourceId(input: AudioInput, { label, path }: TrackOptions): string {
-    if (!input.source.isSeekable) {
+/** The app starts a new measurement when the master's id changes, so that id covers everything that decides the session's audio. */
+function createMasterId(tracks: Track[], options: SendOptions): string {
+    if (tracks.some(({ input }) => !input.source.isSeekable)) {
         return randomUUID();
     }
-    const absolutePath = resolveUserPath(path);
-    return hashText(JSON.stringify([label, absolutePath, input.source.size, statSync(absolutePath).mtimeMs]));
+    return hashText(JSON.stringify(tracks.map(({ input, startPosition }, index) => {
+        const path = resolveUserPath(options.tracks[index].path);
+        return [path, input.source.size, statSync(path).mtimeMs, input.header, startPosition];
+    })));
 }
 
 function getStartPosition(stem: AudioInput, master: AudioInput): number {
@@ -57,7 +59,7 @@ function createTrack(input: AudioInput, options: SendOptions, previousTracks: Tr
         throw new UsageError(`${input.name}: It takes the session past the limit of ${MAX_CHANNELS} channels.`);
     }
 
-    const id = createSourceId(input, trackOptions);
+    const id = hashText(trackOptions.label);
     const role = input === master ? 'master' : 'stem';
     return {
         input,
@@ -80,6 +82,7 @@ export async function openTracks(options: SendOptions): Promise<Track[]> {
             }
             tracks.push(createTrack(input, options, tracks));
         }
+        tracks[0].source.id = createMasterId(tracks, options);
         return tracks;
     } catch (error) {
         inputs.forEach((input) => input.source.close());
