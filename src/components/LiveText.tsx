@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     },
 });
 
-/** A figure that follows a shared value with no render. Only a TextInput takes its text as a native property. */
+/** A figure that follows a shared value with no render. As an input it has both a label and a value for screen readers. */
 export default function LiveText(props: LiveTextProps): ReactElement {
     const { text, label, fontSize, width, align = 'left', colours, colourIndex, style, testID } = props;
     const defaultColour = useTheme().colours.text;
@@ -49,6 +49,7 @@ export default function LiveText(props: LiveTextProps): ReactElement {
             readOnly
             tabIndex={-1}
             allowFontScaling={false}
+            importantForAutofill="no"
             underlineColorAndroid="transparent"
             aria-label={label}
             testID={testID}

@@ -35,11 +35,11 @@ export default function OptionGroup<Value>({ options, value, onChange, ...field 
     return (
         <Field {...field}>
             <Row $gap={6} $wrap role="radiogroup" aria-label={field.label}>
-                {options.map((option) => {
+                {options.map((option, index) => {
                     const isSelected = option.value === value;
                     return (
                         <Chip
-                            key={String(option.value)}
+                            key={index}
                             role="radio"
                             aria-checked={isSelected}
                             $isSelected={isSelected}

@@ -2,25 +2,17 @@ import { useEffect, useEffectEvent } from 'react';
 import { useAppSelector } from '@/store';
 import { selectIsBehind } from '@/store/connection/selectors';
 
+/** A tablet runs an interval this short once for each display frame. */
+const FRAME_INTERVAL_MS = 16;
 const CATCH_UP_INTERVAL_MS = 500;
 
-/**
- * Calls `onFrame` on the JavaScript thread once for each display frame. While audio is queued at the sender it is called
- * only every CATCH_UP_INTERVAL_MS, which leaves the processor to measurement.
- */
+/** Calls `onFrame` for each display frame, or far less often while audio is queued at the sender, so that measurement catches up. */
 export default function useDisplayFrames(onFrame: () => void): void {
     const handleFrame = useEffectEvent(onFrame);
-    const isBehind = useAppSelector(selectIsBehind);
+    const intervalMs = useAppSelector(selectIsBehind) ? CATCH_UP_INTERVAL_MS : FRAME_INTERVAL_MS;
 
     useEffect(() => {
-        if (isBehind) {
-            const timer = setInterval(() => handleFrame(), CATCH_UP_INTERVAL_MS);
-            return () => clearInterval(timer);
-        }
-        let requestId = requestAnimationFrame(function runFrame() {
-            requestId = requestAnimationFrame(runFrame);
-            handleFrame();
-        });
-        return () => cancelAnimationFrame(requestId);
-    }, [isBehind]);
+        const timer = setInterval(() => handleFrame(), intervalMs);
+        return () => clearInterval(timer);
+    }, [intervalMs]);
 }

@@ -34,6 +34,7 @@ test.each(['Dark', 'Light'])('every screen and sheet passes the WCAG AA scan in 
         violations[tab] = await listViolations(page);
     }
     await recallLayout(page, 'All modules');
+    await page.getByTestId('toast').waitFor({ state: 'detached' });
     violations.Board = await listViolations(page);
     for (const [name, openSheet] of Object.entries(SHEET_OPENERS)) {
         await openSheet(page);

@@ -30,7 +30,7 @@ test('the RTA draws a tone over its frequency and beside its level, and empties 
     });
 
     sender.setMuted('master', true);
-    await retryAssertion(async () => expect((await getBounds(module.getByTestId('crossing-bands'))).width).toBe(0));
+    await retryAssertion(async () => expect((await getBounds(module.getByTestId('crossing-bands'))).right).toBeLessThan(0));
 });
 
 test('the spectrogram draws a tone beside its frequency, and scrolls it to the left', async () => {
@@ -52,7 +52,7 @@ test('the vectorscope shows a left-only tone, and empties on silence', async () 
     });
 
     sender.setMuted('master', true);
-    await retryAssertion(async () => expect((await getBounds(module.getByTestId('trace-0'))).width).toBe(0));
+    await retryAssertion(async () => expect((await getBounds(module.getByTestId('trace-0'))).right).toBeLessThan(0));
 });
 
 test('the vectorscope says when the format lacks its pair', async () => {

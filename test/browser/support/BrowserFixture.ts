@@ -23,6 +23,8 @@ export interface AppOptions {
 }
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** Chromium otherwise spends a second of CPU on each profile, preloading the address bar's pop-ups. */
+const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic', '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,MediaRouter'];
 
 function findChromium() {
     const executablePath = process.env.CHROMIUM_PATH ?? CHROMIUM_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
@@ -62,7 +64,7 @@ export class BrowserFixture {
     /** Opens the app in a new browser profile. */
     async openApp({ storage = {}, isNetworkDenied = false, preparePage, ...contextOptions }: AppOptions = {}) {
         const origin = await this.startServer(isNetworkDenied);
-        this.browser ??= chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] });
+        this.browser ??= chromium.launch({ executablePath: findChromium(), args: CHROMIUM_ARGUMENTS });
         const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
         const context = await (await this.browser).newContext({
             viewport: { width: 1366, height: 1024 },

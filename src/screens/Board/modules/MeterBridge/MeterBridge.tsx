@@ -13,7 +13,7 @@ import { startPainter } from './painter';
 
 export default function MeterBridge({ context }: ModuleViewProps): ReactElement {
     const layout = useMemo(() => getBridgeLayout(context), [context]);
-    const marks = useMarks(startPainter, context, undefined, 'immediate');
+    const marks = useMarks(startPainter, context);
     const size = { width: layout.width, height: context.height };
     const allStripProps = layout.strips.map((strip, index) => ({ context, layout, strip, marks, index }));
 

@@ -22,9 +22,11 @@ export default function Layer({ x = 0, y = 0, width, height, children }: PropsWi
     if (width < 1 || height < 1) {
         return null;
     }
+    // A native Svg truncates a fractional size, and would then scale its view box down to fit.
+    const size = { width: Math.ceil(width), height: Math.ceil(height) };
     return (
-        <Container aria-hidden style={{ left: x, top: y, width, height }}>
-            <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>{children}</Svg>
+        <Container aria-hidden style={{ left: x, top: y, ...size }}>
+            <Svg {...size} viewBox={`${x} ${y} ${size.width} ${size.height}`}>{children}</Svg>
         </Container>
     );
 }

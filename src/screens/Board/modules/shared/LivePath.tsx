@@ -8,11 +8,14 @@ interface LivePathProps extends Omit<PathProps, 'd'> {
     name: string;
 }
 
+/** A shape outside every view box. On iOS an empty path with a gradient stroke floods its whole Svg. */
+const INVISIBLE_PATH = 'M-9999 0h1v1';
+
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** A path whose data is the mark `name`, which is also its test id. */
 export default function LivePath({ marks, name, ...pathProps }: LivePathProps): ReactElement {
     const data = marks.get(name);
-    const animatedProps = useAnimatedProps(() => ({ d: String(data.get()) || 'M0 0' }));
+    const animatedProps = useAnimatedProps(() => ({ d: String(data.get()) || INVISIBLE_PATH }));
     return <AnimatedPath testID={name} {...pathProps} animatedProps={animatedProps} />;
 }

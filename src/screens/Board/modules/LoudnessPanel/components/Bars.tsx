@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Defs, Line, LinearGradient, Rect } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { t } from '@/localisation';
+import { createLayerHint } from '../../shared/createLayerHint';
 import Layer from '../../shared/Layer';
 import { createLoudnessScale, getScaleFraction, listLoudnessTicks } from '../../shared/loudness/scale';
 import TargetTag from '../../shared/loudness/TargetTag';
@@ -30,12 +31,16 @@ const Track = styled.View`
     overflow: hidden;
 `;
 
+const styles = StyleSheet.create({
+    cover: { position: 'absolute', width: '100%', height: '100%', ...createLayerHint('transform') },
+});
+
 /** Covers the part of a bar above its reading, so that the bar's zones are drawn only once. */
 function Cover({ marks, name, width }: { marks: Marks; name: string; width: number }): ReactElement {
     const backgroundColor = useTheme().colours.plot;
     const fraction = useInterpolatedMark(marks, name);
     const style = useAnimatedStyle(() => ({ transform: [{ translateX: fraction.get() * width }] }));
-    return <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor }, style]} />;
+    return <Animated.View style={[styles.cover, { backgroundColor }, style]} />;
 }
 
 /** Momentary and short-term loudness against the target guide and its tolerance band. */

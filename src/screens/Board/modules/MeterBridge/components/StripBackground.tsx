@@ -10,22 +10,25 @@ import type { StripProps } from './types';
 
 const MINIMUM_TICK_SPACING = 14;
 
-function ChannelLabels({ layout: { pitch, barWidth }, strip: { bars, channels, source } }: StripProps): ReactElement[] {
+function ChannelLabels({ layout: { pitch, barWidth }, strip: { bars, channels, source } }: StripProps): ReactElement {
     const top = bars.y + bars.height + 4;
     const labelStep = pitch >= LABELLED_PITCH ? 1 : 2;
+    const labels = channels
+        .map((channel, index) => ({ speaker: source.speakers[channel], x: bars.x + index * pitch + barWidth / 2 }))
+        .filter((_label, index) => index % labelStep === 0);
 
-    return channels.filter((_channel, index) => index % labelStep === 0).map((channel, index) => {
-        const x = bars.x + index * labelStep * pitch + barWidth / 2;
-        const speaker = source.speakers[channel];
-        if (pitch >= UPRIGHT_LABEL_PITCH) {
-            return <ScaleLabel key={speaker} x={x} y={top + 7}>{speaker}</ScaleLabel>;
-        }
-        return (
-            <G key={speaker} transform={`translate(${x} ${top}) rotate(-90)`}>
-                <ScaleLabel x={0} y={0} anchor="end" fontSize={Math.min(10.5, pitch * labelStep)}>{speaker}</ScaleLabel>
-            </G>
-        );
-    });
+    if (pitch >= UPRIGHT_LABEL_PITCH) {
+        return <G>{labels.map(({ speaker, x }) => <ScaleLabel key={speaker} x={x} y={top + 7}>{speaker}</ScaleLabel>)}</G>;
+    }
+    // Inside the rotation, x runs up the screen and y runs to the right.
+    const fontSize = Math.min(10.5, pitch * labelStep);
+    return (
+        <G transform="rotate(-90)">
+            {labels.map(({ speaker, x }) => (
+                <ScaleLabel key={speaker} x={-top} y={x} anchor="end" fontSize={fontSize}>{speaker}</ScaleLabel>
+            ))}
+        </G>
+    );
 }
 
 /** The parts of a strip that do not move: its colour, the bars' tracks, the scale and the speaker labels. */
