@@ -41,6 +41,21 @@ describe('a master at −27 LUFS during dialogue and −18 between', () => {
     });
 });
 
+it.each(['netflix', 'disney-plus'])('gives %s no verdict on a −24 LUFS mix whose dialogue stem is muted', (standardId) => {
+    const { fixture, assess } = startMeasurement([{ format: '5.1' }, { format: 'mono' }], { dialogueSourceId: 'stem-1' });
+    fixture.play({ master: createStereoTone(-24) }, 0, 2);
+    expect(assess(standardId).verdict.outcome).toBe('unjudged');
+});
+
+it('withholds a pass until a skipped stretch is played', () => {
+    const { fixture, assess } = startMeasurement([{ format: 'stereo' }]);
+    fixture.playTone(-23, 0, 1);
+    fixture.playTone(-23, 2, 3);
+    expect(assess('ebu-r128').verdict.outcome).toBe('incomplete');
+    fixture.playTone(-23, 0.5, 2.5);
+    expect(assess('ebu-r128').verdict.outcome).toBe('pass');
+});
+
 it('withholds a pass until a gap is played again', () => {
     const { fixture, assess } = startMeasurement([{ format: 'stereo' }]);
     fixture.playTone(-23, 0, 3);

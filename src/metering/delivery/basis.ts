@@ -34,6 +34,10 @@ function selectDialogueBasis(programme: Basis, standard: Standard, mix: Mix): Ba
     if (programme.loudness === -Infinity) {
         return { ...programme, method: 'dialogue' };
     }
+    // A stem with no speech at all may be muted or unrouted, so it is no evidence of sparse dialogue.
+    if (dialogue.loudness === -Infinity) {
+        return { ...programme, method: 'dialogue', loudness: null, missingInput: 'dialogue' };
+    }
     const dialoguePercent = Math.round(dialogue.share * 100);
     // Time that only the dialogue stem missed has to be played again too. A gap in the stream is missed by both.
     const unkeyedSeconds = Math.max(0, roundToTenth(dialogue.unkeyedSeconds - mix.figures.gapSeconds));
@@ -41,9 +45,6 @@ function selectDialogueBasis(programme: Basis, standard: Standard, mix: Mix): Ba
     const estimate = { ...programme, figures, isEstimate: true, dialoguePercent };
     if (standard.sparseDialogueTarget && dialoguePercent < SPARSE_DIALOGUE_PERCENT) {
         return { ...estimate, ...standard.sparseDialogueTarget, method: 'sparseDialogue' };
-    }
-    if (dialogue.loudness === -Infinity) {
-        return { ...programme, method: 'dialogue', loudness: null, missingInput: 'dialogue' };
     }
     return { ...estimate, method: 'dialogue', loudness: dialogue.loudness };
 }
