@@ -15,7 +15,7 @@ import { kernels } from '../support/kernels';
 import { getRunParameters } from '../support/propertyRuns';
 import { createSession, playSignals } from '../support/sessions';
 import { createNoise } from '../support/signals';
-import { encodeBextChunk, encodeChunk, encodeWav } from '../support/wavFiles';
+import { encodeBextChunk, encodeChunk, encodeRiff, encodeWav } from '../support/wavFiles';
 import { connectTablet, startSender } from './fixtures';
 
 const session = createSession([{ format: 'stereo' }, { format: 'mono', label: 'Dialogue 🎙' }]);
@@ -83,6 +83,10 @@ describe('the stream parser', () => {
         )), getRunParameters(300));
     });
 
+    test('refuses a declared length of 4 GiB from the header alone', () => {
+        expect(() => meterStream(Buffer.from('43555002ffffffff', 'hex'))).toThrow('4294967295 bytes exceeds the limit of 1573144');
+    });
+
     test('accepts a session with any value in any field, or refuses it with a message', async () => {
         const keys = fc.constantFrom('type', ...Object.keys(session), ...Object.keys(session.sources[0]));
         await fc.assert(fc.asyncProperty(keys, fc.jsonValue(), (key, value) => {
@@ -121,6 +125,18 @@ test.each([
         const { channelCount, channelMask } = await readAudioHeader(createSource(bytes));
         resolveLayout(channelCount, channelMask);
     })), getRunParameters(400));
+});
+
+test('a WAV metadata chunk of 4 GiB is refused after reading under 2 MiB', async () => {
+    const header = encodeRiff([encodeChunk('iXML', Buffer.alloc(0), 2 ** 32 - 2)]);
+    let readByteCount = 0;
+    const readBlock = async (offset) => {
+        readByteCount += 65536;
+        return Buffer.concat([header.subarray(offset)], 65536);
+    };
+
+    await expect(readAudioHeader(new ByteSource(2 ** 32, readBlock, () => {}))).rejects.toThrow('no format chunk');
+    expect(readByteCount).toBeLessThan(2 * 1024 * 1024);
 });
 
 describe('the address parser', () => {

@@ -71,6 +71,15 @@ test('a stem keeps its programme while it is renamed and others come and go befo
     expect(tablet.getFigures('music')).toMatchObject({ integrated: expect.closeTo(-26.0, 1), measuredSeconds: 3, gapCount: 0 });
 });
 
+test('a stem-role sender is metered as a feed with one source', async () => {
+    const sender = await startSender({ sources: [{ format: 'stereo', id: 'music', role: 'stem' }], signals: { music: { L: TONE } } });
+    const tablet = await connectTablet(sender.address);
+    await sender.advance(1);
+    await tablet.waitForPosition(sender.position);
+
+    expect(tablet.getFigures('music')).toMatchObject({ integrated: expect.closeTo(-26.0, 1), unplayedSeconds: 0 });
+});
+
 test('frames that are caught up keep the sessions that they were sent in', async () => {
     const sender = await startSender();
     const tablet = await connectTablet(sender.address);

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { expectWithin } from '../../../../test/support/expectWithin';
-import { createSampledSignal, LoudnessFixture } from '../../../../test/support/LoudnessFixture';
+import { kernels } from '../../../../test/support/kernels';
+import { LoudnessFixture } from '../../../../test/support/LoudnessFixture';
+import { getRunParameters } from '../../../../test/support/propertyRuns';
 import { createSession } from '../../../../test/support/sessions';
 import { createNoise, createTone } from '../../../../test/support/signals';
 
@@ -113,8 +115,13 @@ test('after any loops, locates and punch-ins, the figures are those of one strai
                 samples[index] = signal(index / SAMPLE_RATE);
             }
         };
-        const playRange = (fixture: LoudnessFixture, start: number, end: number) => {
-            fixture.play({ master: { M: createSampledSignal(samples) } }, start / SAMPLE_RATE, end / SAMPLE_RATE, { frameSampleCount });
+        const playRange = ({ loudness, session }: LoudnessFixture, start: number, end: number) => {
+            kernels.channelFlags.fill(0);
+            for (let position = start; position < end; position += frameSampleCount) {
+                const frameSamples = samples.subarray(position, Math.min(position + frameSampleCount, end));
+                kernels.pcm.set(frameSamples);
+                loudness.processFrame({ session, position, sampleCount: frameSamples.length, isPlaying: true, lostSampleCount: 0 });
+            }
         };
 
         writeSignal(firstSignal, 0, SAMPLE_COUNT);
@@ -135,5 +142,5 @@ test('after any loops, locates and punch-ins, the figures are those of one strai
         for (const figure of ['integrated', 'truePeak', 'maxM', 'maxS']) {
             expectWithin(actual[figure], expected[figure], 0.1);
         }
-    }), { seed: 3341, numRuns: 40 });
+    }), getRunParameters(40));
 });

@@ -4,6 +4,7 @@ import { CHANNEL_CLIPPED } from '@/dsp/kernels/limits';
 import { interpolateDirectly } from '../../../../test/support/interpolateDirectly';
 import { kernels } from '../../../../test/support/kernels';
 import { createSampledSignal, createStereoTone, LoudnessFixture } from '../../../../test/support/LoudnessFixture';
+import { getRunParameters } from '../../../../test/support/propertyRuns';
 import { createSession, playSignals } from '../../../../test/support/sessions';
 import { createNoise, createTone } from '../../../../test/support/signals';
 
@@ -49,7 +50,7 @@ test('pruning never changes a record\'s peak', () => {
         columns.forEach(({ truePeak }, record) => {
             expect(truePeak).toBeCloseTo(Math.max(...channels.map((samples) => computeRecordPeak(samples, record))), 5);
         });
-    }), { seed: 1770, numRuns: 60 });
+    }), getRunParameters(60));
 });
 
 test.each([['first', 0], ['last', 7199]])('a peak in the %s sample of a stream counts', (_name, sample) => {
