@@ -49,7 +49,9 @@ add_library(cupola-send MODULE
     src/publish/Publisher.cpp
     src/publish/senderStatus.cpp
     src/server/Connection.cpp
+    src/server/FileLocks.cpp
     src/server/FrameHistory.cpp
+    src/server/SeatPool.cpp
     src/server/Server.cpp
     src/server/Socket.cpp
     src/server/Storage.cpp

@@ -1,7 +1,12 @@
+import { isIPv4 } from 'node:net';
 import { Bonjour } from 'bonjour-service';
 import { registerCleanUp } from '../../../test/support/cleanUp';
+import { startCommand } from '../../../test/support/commandProcess';
+import { silence } from '../../../test/support/signals';
 import { waitUntil } from '../../../test/support/waitUntil';
-import { connectToMaster } from './support/clients';
+import { encodeWav, writeTemporaryFile } from '../../../test/support/wavFiles';
+import { queryStatus } from '../../cli/server/queryStatus';
+import { connectToMaster, startClient } from './support/clients';
 import { TestHost } from './support/TestHost';
 
 const QUERY_INTERVAL_MS = 1000;
@@ -60,4 +65,38 @@ it('without a responder, Status says to type the address', async () => {
     const host = new TestHost({ env: { DBUS_SYSTEM_BUS_ADDRESS: 'unix:path=/run/absent' } });
     await host.addMaster();
     expect(await host.waitForStatus('Master', /Discovery/)).toMatch(/^Discovery is off: type this computer's address and port \d+/);
+});
+
+describe('send --lan', () => {
+    async function startAdvertisedCommand(name) {
+        const path = writeTemporaryFile(encodeWav({ signals: [silence] }));
+        const args = [path, '--stem', `Music=${path}`, '--hold', '--lan', '--name', name, '--port', '0'];
+        const command = startCommand('companion/cli/send.ts', args);
+        const [, port] = await command.waitForOutput(/127\.0\.0\.1:(\d+)\n/);
+        const listServices = startBrowser(name);
+        await waitUntil(() => listServices().length > 0);
+        return { command, address: { host: '127.0.0.1', port: Number(port) }, listServices };
+    }
+
+    it('is found with its name and TXT record, at an address that answers', async () => {
+        const { address, listServices } = await startAdvertisedCommand('Régie A');
+        const { senderId } = await queryStatus({ ...address, host: listServices()[0].addresses.find(isIPv4) });
+        expect(listServices()).toMatchObject([{
+            name: 'Régie A',
+            port: address.port,
+            txt: { id: senderId, role: 'master', stems: '1', receivers: '0' },
+        }]);
+    });
+
+    it('counts a new receiver in its TXT record', async () => {
+        const { address, listServices } = await startAdvertisedCommand('Régie B');
+        startClient(address);
+        await expect(waitUntil(() => listServices()[0]?.txt.receivers === '1')).resolves.toBeUndefined();
+    });
+
+    it('is withdrawn when it is stopped', async () => {
+        const { command, listServices } = await startAdvertisedCommand('Régie C');
+        await command.stop();
+        await expect(waitUntil(() => listServices().length === 0)).resolves.toBeUndefined();
+    });
 });

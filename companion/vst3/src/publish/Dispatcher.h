@@ -25,7 +25,7 @@ private:
     void updateAdvertisements();
 
     Storage storage_;
-    SeatPool seatPool_;
+    SeatPool seatPool_{storage_.getSeatLockPath()};
     Advertiser advertiser_;
     std::list<Publisher> publishers_;
 

@@ -33,7 +33,10 @@ fs::path getConfigurationDirectory() {
 
 }
 
-Storage::Storage() : directory_(getConfigurationDirectory() / "cupola-send") {}
+Storage::Storage() : directory_(getConfigurationDirectory() / "cupola-send") {
+    std::error_code ignoredError;
+    fs::create_directories(directory_, ignoredError);
+}
 
 const std::string& Storage::getInstallationId() {
     const fs::path path = directory_ / "installation-id";

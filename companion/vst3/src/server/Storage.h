@@ -15,6 +15,8 @@ public:
     /// Tells apart two computers that have opened copies of one session.
     const std::string& getInstallationId();
 
+    std::filesystem::path getSeatLockPath() const { return directory_ / "seats.lock"; }
+
     bool isTabletAllowed(const std::string& receiverId) const;
     void allowTablet(const std::string& receiverId, const std::string& receiverName);
     void forgetTablets();

@@ -30,11 +30,16 @@ export class LineProcess {
         throw new Error(`${this.file} exited without answering ${request}:\n${this.log}`);
     }
 
-    /** Resolves to the log. Rejects unless the process exits with status 0. */
+    async kill() {
+        this.child.kill('SIGKILL');
+        await this.closed;
+    }
+
+    /** Resolves to the log. Rejects unless the process exits with status 0, or `kill` ended it. */
     async stop() {
         this.child.stdin.end();
         const [exitCode, signal] = await this.closed;
-        if (exitCode !== 0) {
+        if (exitCode !== 0 && !this.child.killed) {
             throw new Error(`${this.file} exited with ${exitCode ?? signal}:\n${this.log}`);
         }
         return this.log;

@@ -98,6 +98,11 @@ export class TestHost {
         return { host: isRemote ? NAMESPACE_ADDRESS : '127.0.0.1', port: Number(port) };
     }
 
+    /** Ends the host as a crash does, with no clean-up. */
+    kill() {
+        return this.process.kill();
+    }
+
     /** Unloads the plug-in, and resolves to what was written to standard error. */
     stop() {
         return this.process.stop();
