@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { kernels } from '../../../test/support/kernels';
+import { getRunParameters } from '../../../test/support/propertyRuns';
 import { CONTOUR_CELL_SIZE, MAX_CONTOUR_COLUMNS, SPECTROGRAM_ROW_COUNT } from '../kernels/spectral/constants';
 
 type Point = [x: number, y: number];
@@ -45,7 +46,7 @@ test('a contour fills exactly the points above its step, whatever their holes an
             return isFilled(polygons, [Math.floor(index / size) * CONTOUR_CELL_SIZE + 0.5, -(index % size) * CONTOUR_CELL_SIZE - 0.5]);
         });
         expect(filled).toEqual(pattern);
-    }), { seed: 1 });
+    }), getRunParameters(100));
 });
 
 test('the longest path, that of a chequerboard, fits the output', () => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { lufsToPower, powerToLufs } from '@/dsp/loudness/lufs';
 import { expectWithin } from '../../../../test/support/expectWithin';
+import { getRunParameters } from '../../../../test/support/propertyRuns';
 import { getRecordFigures, WHOLE_PROGRAMME, writeRecords } from '../../../../test/support/records';
 import { getRetainedBytes } from '../../../../test/support/retainedBytes';
 import { ProgrammeRecord } from './ProgrammeRecord';
@@ -63,7 +64,7 @@ test('after any passes and moves of the in and out points, the figures equal a d
             const expected = computeExpectedFigures(new Map([...powers].filter(([record]) => record >= inRecord && record < outRecord)));
             Object.entries(expected).forEach(([figure, value]) => expectWithin(actual[figure], value, 0.03));
         }
-    }), { seed: 3342, numRuns: 60 });
+    }), getRunParameters(60));
 });
 
 describe('after a loud hour with a gap and 24 quieter hours', () => {

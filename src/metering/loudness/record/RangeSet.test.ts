@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { getRunParameters } from '../../../../test/support/propertyRuns';
 import { RangeSet } from './RangeSet';
 
 test('a RangeSet counts the records and runs of a plain set', () => {
@@ -15,5 +16,5 @@ test('a RangeSet counts the records and runs of a plain set', () => {
             recordCount: records.length,
             runCount: records.filter((record) => !records.includes(record - 1)).length,
         });
-    }), { seed: 1, numRuns: 500 });
+    }), getRunParameters(500));
 });
