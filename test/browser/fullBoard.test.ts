@@ -52,6 +52,17 @@ test('live marks settle on silence', async () => {
     });
 });
 
+test('a module is not drawn until it is scrolled into view', async () => {
+    await startSender({ format: 'stereo' });
+    const page = await openBoard([BRIDGE, { type: 'loudness', x: 0, y: 30, w: 10, h: 10 }]);
+    const readout = page.getByTestId('readout-m');
+    await retryAssertion(async () => expect(await page.getByTestId('strip-short-term').inputValue()).toMatch(/^−\d/));
+    expect(await readout.inputValue()).toBe('');
+
+    await readout.scrollIntoViewIfNeeded();
+    await retryAssertion(async () => expect(await readout.inputValue()).toMatch(/^−\d/));
+});
+
 test('a module that throws says so, and the others keep metering', async () => {
     await startSender({ format: 'stereo' });
     const page = await openBoard([BRIDGE, { type: 'loudness', x: 0, y: 6, w: 10, h: 10 }]);

@@ -15,6 +15,7 @@ import ModuleTile, { type TileMode } from './ModuleTile';
 import { getMinimumSize } from './moduleTypes';
 import useBoardDrag from './useBoardDrag';
 import useRevealModules from './useRevealModules';
+import useVisibleFrames from './useVisibleFrames';
 
 interface ModuleGridProps {
     viewport: Size;
@@ -55,10 +56,11 @@ export default function ModuleGrid({ viewport, onTapModule, onRemoveModule }: Mo
     // The content does not shrink during a drag, because that would scroll it under the pointer.
     const height = Math.max(viewport.height, getContentHeight(drag ? [...frames, ...savedFrames] : frames));
 
+    const { isFrameVisible, handleScroll } = useVisibleFrames(viewport.height, height);
     useRevealModules(scrollRef, frames);
 
     return (
-        <Animated.ScrollView ref={scrollRef} alwaysBounceVertical={false} testID="board">
+        <Animated.ScrollView ref={scrollRef} alwaysBounceVertical={false} scrollEventThrottle={16} onScroll={handleScroll} testID="board">
             <View style={{ height }}>
                 {board.isEditing && <GridLines cell={cell} rowCount={countRows(modules)} />}
                 {draggedIndex >= 0 && <LandingPreview style={frames[draggedIndex]} testID="landing-preview" />}
@@ -70,6 +72,7 @@ export default function ModuleGrid({ viewport, onTapModule, onRemoveModule }: Mo
                         {...frames[index]}
                         dragOrigin={index === draggedIndex ? savedFrames[index] : undefined}
                         controller={controller}
+                        isVisible={isFrameVisible(frames[index])}
                         isBoardScrollable={isScrollable}
                         onTap={onTapModule}
                         onRemove={onRemoveModule}

@@ -6,6 +6,7 @@ import Touchable from '@/components/Touchable';
 import { t } from '@/localisation';
 import type { BoardModule } from '@/store/board/types';
 import type { Frame } from '../arrangement/frames';
+import { ModuleVisibilityContext } from '../modules/shared/useMarks';
 import EditOverlay from './EditOverlay';
 import { getModuleTitle } from './moduleTypes';
 import ModuleView from './ModuleView';
@@ -21,6 +22,7 @@ interface ModuleTileProps extends Frame {
     /** The frame that the module had when its current move or resize began. */
     dragOrigin?: Frame;
     controller: DragController;
+    isVisible: boolean;
     isBoardScrollable: boolean;
     onTap(module: BoardModule): void;
     onRemove(module: BoardModule): void;
@@ -41,7 +43,7 @@ const styles = StyleSheet.create({
 
 /** Positions a module on the board and handles the touches on it. */
 function ModuleTile(props: ModuleTileProps): ReactElement {
-    const { module, mode, left, top, width, height, dragOrigin, controller, isBoardScrollable, onTap, onRemove } = props;
+    const { module, mode, left, top, width, height, dragOrigin, controller, isVisible, isBoardScrollable, onTap, onRemove } = props;
     const { pointer, offset } = controller;
     const isEditing = mode === 'editing' || mode === 'schematic';
     const handleTap = (): void => onTap(module);
@@ -57,7 +59,9 @@ function ModuleTile(props: ModuleTileProps): ReactElement {
     return (
         <Animated.View style={[styles.tile, { width, height }, dragOrigin && styles.dragged, positionStyle]} testID={`tile-${module.type}`}>
             <TapArea onTap={handleTap}>
-                {mode !== 'schematic' && <ModuleView module={module} width={width} height={height} />}
+                <ModuleVisibilityContext value={isVisible}>
+                    {mode !== 'schematic' && <ModuleView module={module} width={width} height={height} />}
+                </ModuleVisibilityContext>
             </TapArea>
             {mode === 'normal' && <TitleButton aria-label={t('board-open-settings', { name: getModuleTitle(module) })} onPress={handleTap} />}
             {mode === 'locked' && <TapArea onTap={handleTap} />}

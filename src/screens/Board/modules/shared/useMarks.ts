@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import type { MarkValue, ModuleContext, StartPainter } from '../types';
 
@@ -39,17 +39,21 @@ export class Marks {
     }
 }
 
-/** Runs a painter while the board is on screen, restarting it when `context` or `viewState` changes. Marks move with no render. */
+/** False for a module that is scrolled out of view. */
+export const ModuleVisibilityContext = createContext(true);
+
+/** Runs a painter while its module is on screen, restarting it when `context` or `viewState` changes. Marks move with no render. */
 export default function useMarks<ViewState>(startPainter: StartPainter<ViewState>, context: ModuleContext, viewState?: ViewState): Marks {
     const [marks] = useState(() => new Marks());
-    const isFocused = useIsFocused();
+    const isVisible = useContext(ModuleVisibilityContext);
+    const isOnScreen = useIsFocused() && isVisible;
 
     // Marks drawn for another source, scale or size would be wrong under the new labels.
     useEffect(() => () => marks.clear(), [marks, context]);
 
     useEffect(() => {
-        return isFocused ? startPainter(context, (name, value) => marks.set(name, value), viewState) : undefined;
-    }, [startPainter, context, viewState, marks, isFocused]);
+        return isOnScreen ? startPainter(context, (name, value) => marks.set(name, value), viewState) : undefined;
+    }, [startPainter, context, viewState, marks, isOnScreen]);
 
     return marks;
 }
