@@ -18,7 +18,7 @@ const Lamp = styled.View<{ $colour: ColourRole }>`
 export default function ConnectionStatus({ onPress }: { onPress(): void }): ReactElement {
     const { isDemo, link, session, target } = useAppSelector((state) => state.connection);
     const isCompact = useIsCompact();
-    const itemProps = { onPress, testID: 'connection-status' };
+    const itemProps = { onPress, hasFixedWidth: !isCompact, testID: 'connection-status' };
 
     if (isDemo && session) {
         const title = isCompact ? session.sources[0].format : t('header-demo-programme');

@@ -7,16 +7,18 @@ import { Caption, Label } from '@/components/Typography';
 interface HeaderItemProps {
     title: string;
     caption: string;
+    /** For an item whose text changes, so that its neighbour does not move. */
+    hasFixedWidth?: boolean;
     onPress(): void;
     testID: string;
 }
 
-const Container = styled(Touchable)`
+const Container = styled(Touchable)<{ $hasFixedWidth: boolean }>`
     flex-direction: row;
     flex-shrink: 1;
     align-items: center;
     gap: 8px;
-    max-width: 300px;
+    width: ${({ $hasFixedWidth }) => ($hasFixedWidth ? '220px' : 'auto')};
     min-height: ${TOUCH_TARGET}px;
 `;
 
@@ -25,9 +27,10 @@ const Lines = styled.View`
 `;
 
 /** Two lines of header text that lead to a tab. The children are drawn before them. */
-export default function HeaderItem({ title, caption, children, ...props }: PropsWithChildren<HeaderItemProps>): ReactElement {
+export default function HeaderItem(props: PropsWithChildren<HeaderItemProps>): ReactElement {
+    const { title, caption, hasFixedWidth = false, children, ...touchableProps } = props;
     return (
-        <Container {...props}>
+        <Container $hasFixedWidth={hasFixedWidth} {...touchableProps}>
             {children}
             <Lines>
                 <Label numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>{title}</Label>

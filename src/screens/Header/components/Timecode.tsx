@@ -9,7 +9,7 @@ import { useEngine } from '@/utility/services';
 import { formatTimecode } from '@/utility/timecode';
 import useDisplayFrames from '@/utility/useDisplayFrames';
 
-const NO_TIMECODE = '––:––:––:––';
+const NO_TIMECODE = '--:--:--:--';
 const WIDTH_EM = 6.3;
 
 export default function Timecode({ fontSize }: { fontSize: number }): ReactElement {

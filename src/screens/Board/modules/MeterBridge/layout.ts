@@ -41,7 +41,7 @@ const SPACINGS: Record<Detail, Spacing> = {
 const MINIMUM_PITCH = 3;
 const MAXIMUM_PITCH = 96;
 /** From this pitch each bar has a rotated label, and from half of it each pair has one. */
-export const LABELLED_PITCH = 8;
+export const LABELLED_PITCH = 9;
 export const UPRIGHT_LABEL_PITCH = 24;
 const MINIMUM_ROW_HEIGHT = 110;
 const COMFORTABLE_ROW_HEIGHT = 170;
