@@ -23,8 +23,12 @@ export interface AppOptions {
 }
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-/** Chromium otherwise spends a second of CPU on each profile, preloading the address bar's pop-ups. */
-const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic', '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,MediaRouter'];
+/** These cost over a second of CPU for each profile, or use the network. The list replaces Playwright's own. */
+const DISABLED_FEATURES = [
+    'WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess', 'MediaRouter', 'DialMediaRouteProvider',
+    'OptimizationHints', 'Translate', 'AutofillServerCommunication',
+];
+const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`];
 
 function findChromium() {
     const executablePath = process.env.CHROMIUM_PATH ?? CHROMIUM_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
@@ -32,6 +36,13 @@ function findChromium() {
         throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
     }
     return executablePath;
+}
+
+/** Runs in the page before each load. */
+function seedStorage(entries: Record<string, string>) {
+    if (location.protocol === 'http:' && localStorage.length === 0) {
+        Object.assign(localStorage, entries);
+    }
 }
 
 /** Browser profiles and senders that see only each other, whatever else runs on the machine. `buildPage` must have run. */
@@ -65,12 +76,8 @@ export class BrowserFixture {
     async openApp({ storage = {}, isNetworkDenied = false, preparePage, ...contextOptions }: AppOptions = {}) {
         const origin = await this.startServer(isNetworkDenied);
         this.browser ??= chromium.launch({ executablePath: findChromium(), args: CHROMIUM_ARGUMENTS });
-        const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
-        const context = await (await this.browser).newContext({
-            viewport: { width: 1366, height: 1024 },
-            storageState: { cookies: [], origins: localStorage.length > 0 ? [{ origin, localStorage }] : [] },
-            ...contextOptions,
-        });
+        const context = await (await this.browser).newContext({ viewport: { width: 1366, height: 1024 }, ...contextOptions });
+        await context.addInitScript(seedStorage, storage);
         this.cleanups.push(() => context.close());
 
         const page = await context.newPage();

@@ -8,7 +8,7 @@ import { build } from 'esbuild';
 export const HERMES_BINARY_DIRECTORY = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[process.platform as string];
 
 /** Bundles `entryFile` into one script for Hermes. The script sees `input`, which must be JSON, as the constant `HERMES_INPUT`. */
-export async function bundleForHermes(entryFile: string, input: unknown = null): Promise<string> {
+async function bundleForHermes(entryFile: string, input: unknown = null): Promise<string> {
     const { outputFiles } = await build({
         stdin: { contents: `import './globals.js'; import ${JSON.stringify(path.resolve(entryFile))};`, resolveDir: __dirname },
         bundle: true,
