@@ -21,9 +21,12 @@ function listWindows(powers: Map<number, number>, length: number) {
         .map(getMean);
 }
 
+/** Discards the generated case if windows lie on both sides of the relative gate in its 0.01 LU bin, which is gated as one. */
 function applyGates(windows: number[], relativeGateLu: number) {
     const audible = windows.filter((power) => powerToLufs(power) > -70);
     const gateLufs = powerToLufs(getMean(audible)) + relativeGateLu;
+    const gateBinLevels = audible.map(powerToLufs).filter((lufs) => Math.floor(100 * lufs) === Math.floor(100 * gateLufs));
+    fc.pre(gateBinLevels.every((lufs) => lufs > gateLufs) || gateBinLevels.every((lufs) => lufs <= gateLufs));
     return audible.filter((power) => powerToLufs(power) > gateLufs).sort((first, second) => first - second);
 }
 
