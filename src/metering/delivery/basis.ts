@@ -6,10 +6,10 @@ import type { Standard } from './standards';
 export const SPARSE_DIALOGUE_PERCENT = 15;
 
 /** How the judged loudness was measured. */
-type Method = 'programme' | 'dialogue' | 'sparseDialogue' | 'reRender' | 'foldDown';
+type Method = 'programme' | 'dialogue' | 'reRender' | 'foldDown';
 
 /** Why the loudness that a standard is defined on cannot be measured. */
-type MissingInput = 'dialogueStem' | 'dialogue' | 'reRender';
+type MissingInput = 'dialogueStem' | 'dialogue' | 'dialogueShare' | 'surroundMix' | 'reRender';
 
 /** The measurement that a standard judges, and the target that applies to it. */
 export interface Basis {
@@ -26,27 +26,30 @@ export interface Basis {
     dialoguePercent?: number;
 }
 
+/** A dialogue-gated standard is never judged by the level-gated figure. Where it changes to such a target, there is no verdict. */
 function selectDialogueBasis(programme: Basis, standard: Standard, mix: Mix): Basis {
+    const createUnjudgedBasis = (missingInput: MissingInput): Basis => ({ ...programme, method: 'dialogue', loudness: null, missingInput });
+    if (standard.stereoTarget && mix.channelCount <= 2) {
+        return createUnjudgedBasis('surroundMix');
+    }
     const dialogue = mix.getDialogue();
     if (!dialogue) {
-        return { ...programme, method: 'dialogue', loudness: null, missingInput: 'dialogueStem' };
+        return createUnjudgedBasis('dialogueStem');
     }
     if (programme.loudness === -Infinity) {
         return { ...programme, method: 'dialogue' };
     }
-    // A stem with no speech at all may be muted or unrouted, so it is no evidence of sparse dialogue.
     if (dialogue.loudness === -Infinity) {
-        return { ...programme, method: 'dialogue', loudness: null, missingInput: 'dialogue' };
+        return createUnjudgedBasis('dialogue');
     }
     const dialoguePercent = Math.round(dialogue.share * 100);
+    if (standard.sparseDialogueTarget && dialoguePercent < SPARSE_DIALOGUE_PERCENT) {
+        return createUnjudgedBasis('dialogueShare');
+    }
     // Time that only the dialogue stem missed has to be played again too. A gap in the stream is missed by both.
     const unkeyedSeconds = Math.max(0, roundToTenth(dialogue.unkeyedSeconds - mix.figures.gapSeconds));
     const figures = { ...mix.figures, unplayedSeconds: mix.figures.unplayedSeconds + unkeyedSeconds };
-    const estimate = { ...programme, figures, isEstimate: true, dialoguePercent };
-    if (standard.sparseDialogueTarget && dialoguePercent < SPARSE_DIALOGUE_PERCENT) {
-        return { ...estimate, ...standard.sparseDialogueTarget, method: 'sparseDialogue' };
-    }
-    return { ...estimate, method: 'dialogue', loudness: dialogue.loudness };
+    return { ...programme, method: 'dialogue', loudness: dialogue.loudness, figures, isEstimate: true, dialoguePercent };
 }
 
 function selectReRenderBasis(programme: Basis, mix: Mix): Basis {

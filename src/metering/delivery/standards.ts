@@ -51,11 +51,3 @@ export const DEFAULT_STANDARD_ID = STANDARDS[0].id;
 export function getStandard(id: string): Standard {
     return STANDARDS.find((standard) => standard.id === id) ?? STANDARDS[0];
 }
-
-/** The rules of `standard` for a mix of `channelCount` channels. */
-export function resolveStandard(standard: Standard, channelCount: number): Standard {
-    if (!standard.stereoTarget || channelCount > 2) {
-        return standard;
-    }
-    return { ...standard, ...standard.stereoTarget, gating: 'level' };
-}

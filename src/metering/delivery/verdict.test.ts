@@ -120,12 +120,8 @@ describe('dialogue gating', () => {
         expect(judgeFigures('netflix', { truePeak: -1.9 }).outcome).toBe('fail');
     });
 
-    it.each([[0.144, -24], [0.146, -27]])('at a dialogue share of %d aims Netflix at %d LUFS', (share, targetLufs) => {
-        expect(judgeFigures('netflix', {}, { dialogue: { share } }).basis).toMatchObject({ targetLufs, isEstimate: true });
-    });
-
-    it('judges the whole mix when Netflix has under 15% of dialogue', () => {
-        expect(judgeFigures('netflix', { integrated: -22 }, { dialogue: { loudness: -35, share: 0.1 } }).outcome).toBe('pass');
+    it.each([[0.144, 'unjudged'], [0.146, 'pass']])('at a dialogue share of %d Netflix is %s', (share, expected) => {
+        expect(judgeFigures('netflix', { integrated: -24 }, { dialogue: { loudness: -27, share } }).outcome).toBe(expected);
     });
 
     it('keeps ATSC A/85 on dialogue however little there is', () => {
@@ -144,9 +140,9 @@ describe('dialogue gating', () => {
         expect(judgeFigures('disney-plus', { integrated }, { dialogue: {} }).outcome).toBe(expected);
     });
 
-    it('judges a stereo Disney+ mix by level, with no dialogue stem', () => {
+    it('gives a stereo Disney+ mix no loudness verdict', () => {
         const verdict = judgeFigures('disney-plus', { integrated: -24.4 }, { channelCount: 2 });
-        expect(verdict).toMatchObject({ outcome: 'pass', basis: { isEstimate: false } });
+        expect(verdict).toMatchObject({ outcome: 'unjudged', basis: { missingInput: 'surroundMix' } });
     });
 });
 

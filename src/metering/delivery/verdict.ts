@@ -3,7 +3,7 @@ import type { ProgrammeFigures } from '../loudness/types';
 import { type Basis, selectBasis } from './basis';
 import { type Check, listChecks } from './checks';
 import type { Mix } from './mix';
-import { resolveStandard, type Standard } from './standards';
+import type { Standard } from './standards';
 
 /** EBU Tech 3341 §2. */
 const LRA_SETTLING_SECONDS = 60;
@@ -70,8 +70,7 @@ function getOutcome(standard: Standard, { figures, missingInput }: Basis, checks
 }
 
 export function judgeMix(standard: Standard, mix: Mix): Verdict {
-    const rules = resolveStandard(standard, mix.channelCount);
-    const basis = selectBasis(rules, mix);
-    const checks = listChecks(rules, basis);
-    return { outcome: getOutcome(rules, basis, checks), basis, checks, advice: getGainAdvice(rules, basis) };
+    const basis = selectBasis(standard, mix);
+    const checks = listChecks(standard, basis);
+    return { outcome: getOutcome(standard, basis, checks), basis, checks, advice: getGainAdvice(standard, basis) };
 }

@@ -50,7 +50,7 @@ function describeExcess({ name, excess }: Check, { basis, advice }: Verdict): st
 
 function describeState({ outcome, basis, advice }: Verdict): string {
     if (basis.missingInput) {
-        return t(`verdict-missing-${basis.missingInput}`);
+        return t(`verdict-missing-${basis.missingInput}`, { threshold: SPARSE_DIALOGUE_PERCENT });
     }
     const { gapCount, integrated } = basis.figures;
     switch (outcome) {
@@ -109,7 +109,7 @@ function describeMethod({ method, missingInput, loudness, dialoguePercent = 0 }:
         return null;
     }
     const stem = method === 'reRender' ? roleNames.reRender : roleNames.dialogue;
-    return t(`delivery-method-${method}`, { stem, percent: dialoguePercent, threshold: SPARSE_DIALOGUE_PERCENT });
+    return t(`delivery-method-${method}`, { stem, percent: dialoguePercent });
 }
 
 /** Sentences on what makes the figures an estimate or incomplete. */

@@ -1,4 +1,3 @@
-import { resolveStandard } from '@/metering/delivery/standards';
 import { clamp } from '@/utility/clamp';
 import { formatReadout } from '@/utility/formatLoudness';
 import { formatSignedNumber, roundToTenth } from '@/utility/formatNumber';
@@ -41,8 +40,8 @@ interface LoudnessTick {
     label: string;
 }
 
-export function createLoudnessScale({ settings, standard, source }: ModuleContext): LoudnessScale {
-    const { targetLufs, toleranceLu, kind } = resolveStandard(standard, source.speakers.length);
+export function createLoudnessScale({ settings, standard }: ModuleContext): LoudnessScale {
+    const { targetLufs, toleranceLu, kind } = standard;
     const range = SCALE_RANGES[settings.loudnessScale];
     const maximumLufs = targetLufs > HIGHEST_BROADCAST_TARGET_LUFS ? range.raisedMaximumLufs : range.maximumLufs;
     const isRelative = settings.loudnessUnit === 'lu';
