@@ -1,28 +1,27 @@
 import type { StartDiscovery } from '@/stream/discovery';
 import type { OpenSocket } from '@/stream/socket';
 import { CONNECTED_MESSAGE, DISCOVERY_PATH, type DiscoveryEvent, SOCKET_PATH } from '../relayProtocol';
-
-/** Closing a WebSocket that is still connecting logs a warning, so that case waits for it to open. */
-function closeWithoutEvents(socket: WebSocket): void {
-    socket.onmessage = null;
-    socket.onclose = null;
-    socket.onopen = () => socket.close();
-    if (socket.readyState === WebSocket.OPEN) {
-        socket.close();
-    }
-}
+import { closeWithoutEvents } from './closeWithoutEvents';
 
 export const openRelaySocket: OpenSocket = ({ host, port }, handlers) => {
-    const socket = new WebSocket(`ws://${location.host}${SOCKET_PATH}?${new URLSearchParams({ host, port: String(port) })}`);
-    socket.onmessage = ({ data }: MessageEvent<string>) => (data === CONNECTED_MESSAGE ? handlers.onConnect() : handlers.onData(data));
-    socket.onclose = () => handlers.onClose();
+    const worker = new SharedWorker(new URL('./socketWorker.ts', import.meta.url), { type: 'module' }).port;
+    worker.onmessage = ({ data }: MessageEvent<string | null>) => {
+        if (data === null) {
+            handlers.onClose();
+        } else if (data === CONNECTED_MESSAGE) {
+            handlers.onConnect();
+        } else {
+            handlers.onData(data);
+        }
+    };
+    worker.postMessage(`ws://${location.host}${SOCKET_PATH}?${new URLSearchParams({ host, port: String(port) })}`);
     return {
-        write(bytes) {
-            if (socket.readyState === WebSocket.OPEN) {
-                socket.send(bytes);
-            }
+        write: (bytes) => worker.postMessage(bytes),
+        close() {
+            worker.onmessage = null;
+            worker.postMessage(null);
+            worker.close();
         },
-        close: () => closeWithoutEvents(socket),
     };
 };
 
