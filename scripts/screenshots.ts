@@ -6,11 +6,12 @@ import buildPage from '../test/browser/support/buildPage';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../docs/images');
 /** Far enough into the programme for the radar and the timeline to have a history. */
-const HISTORY_MS = 48000;
+const HISTORY_MS = 61000;
 const SETTLE_MS = 5000;
 
 async function saveScreenshot(page: Page, name: string): Promise<void> {
     await page.waitForTimeout(SETTLE_MS);
+    await page.getByTestId('toast').waitFor({ state: 'detached' });
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
 }
 
@@ -23,7 +24,6 @@ async function saveScreenshots(fixture: BrowserFixture): Promise<void> {
     await page.waitForTimeout(HISTORY_MS);
     await saveScreenshot(page, 'board');
     await recallLayout(page, 'All modules');
-    await page.waitForTimeout(SETTLE_MS);
     await saveScreenshot(page, 'all-modules');
     await recallLayout(page, 'Broadcast delivery');
     await saveScreenshot(page, 'delivery');
