@@ -127,6 +127,22 @@ describe('overs', () => {
         expect(measureLevels(createTone(1000, -20), 0.1, { flags: CHANNEL_CLIPPED }).at(-1).overMask).toBe(1);
     });
 
+    test('clearing also drops an over that has not been read yet', () => {
+        const engine = new MeterEngine(kernels);
+        const session = createSession([{ format: 'mono' }]);
+        const listener = jest.fn();
+        engine.subscribe('master', defineLevelAnalysis(DEFAULT_OPTIONS), listener);
+        playSignals(engine, session, { master: { M: createTone(1000, 0) } }, { toSeconds: 0.03 });
+        engine.deliverReadings();
+
+        listener.mock.lastCall[0].clearOvers();
+        playSignals(engine, session, {}, { fromSeconds: 0.03, toSeconds: 0.04 });
+        engine.deliverReadings();
+        engine.release();
+
+        expect(listener.mock.calls.map(([{ overMask }]) => overMask)).toEqual([1, 0]);
+    });
+
     test('-0.1 dBFS is no over', () => {
         expect(measureLevels(createTone(1000, -0.1), 0.1).at(-1).overMask).toBe(0);
     });

@@ -54,14 +54,11 @@ export function defineLevelAnalysis(options: LevelOptions): AnalysisDefinition<L
             const { kernels } = context;
             const handle = acquireMeter(context, options);
             const valueCount = context.speakers.length * LEVEL_FIELD_COUNT;
-            let overMask = 0;
-            const clearOvers = (): void => {
-                overMask = 0;
-            };
+            const clearOvers = (): void => kernels.clearLevelOvers(handle);
             return {
                 process: (firstChannel, offset, sampleCount) => kernels.processLevels(handle, firstChannel, offset, sampleCount),
                 read() {
-                    overMask |= kernels.readLevels(handle, fallFactor, PEAK_HOLD_MS / LEVEL_INTERVAL_MS);
+                    const overMask = kernels.readLevels(handle, fallFactor, PEAK_HOLD_MS / LEVEL_INTERVAL_MS);
                     return { levels: kernels.levelOutput.slice(0, valueCount), overMask, clearOvers };
                 },
                 release: () => kernels.releaseLevelMeter(handle),

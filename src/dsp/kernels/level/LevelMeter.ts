@@ -12,7 +12,7 @@ const OVER_AMPLITUDE: f64 = 0.999969482421875;
 export class LevelMeter {
     channelCount: i32 = 0;
     binSampleCount: i32 = 0;
-    /** Bit `c` is set when channel `c` has reached full scale since the last reading. */
+    /** Bit `c` latches when channel `c` reaches full scale. */
     overMask: i32 = 0;
     channels: ChannelLevel[] = [];
     weighting: WeightingFilter = new WeightingFilter();

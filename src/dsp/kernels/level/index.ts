@@ -49,7 +49,7 @@ export function processLevels(handle: i32, firstChannel: i32, offset: i32, sampl
 }
 
 /**
- * Writes the levels to `levelOutput`, and returns a bit for each channel that had an over since the last call.
+ * Writes the levels to `levelOutput`, and returns a bit for each channel that had an over since `clearLevelOvers`.
  * `fallFactor` is the peak's fall between two calls, which must be at least one RMS bin apart.
  */
 export function readLevels(handle: i32, fallFactor: f64, holdReadingCount: i32): i32 {
@@ -64,7 +64,9 @@ export function readLevels(handle: i32, fallFactor: f64, holdReadingCount: i32):
         levelOutput[channel * LEVEL_FIELD_COUNT + LEVEL_RMS] = convertToLevel(rms);
         levelOutput[channel * LEVEL_FIELD_COUNT + LEVEL_HOLD] = convertToLevel(level.heldPeak);
     }
-    const overMask: i32 = meter.overMask;
-    meter.overMask = 0;
-    return overMask;
+    return meter.overMask;
+}
+
+export function clearLevelOvers(handle: i32): void {
+    meters[handle].overMask = 0;
 }
