@@ -4,7 +4,7 @@ import InfoIcon from '@/assets/icons/info.svg';
 import WarningIcon from '@/assets/icons/warning.svg';
 import Icon from './Icon';
 import { Fill, Row } from './Layout';
-import { applyOpacity, CORNER_RADIUS, TOUCH_TARGET } from './theme';
+import { applyOpacity, CORNER_RADIUS } from './theme';
 import { Caption, Label } from './Typography';
 import useAnnouncement from './useAnnouncement';
 
@@ -17,7 +17,6 @@ interface NoticeProps {
 }
 
 const Container = styled(Row)<{ $colour: NoticeColour }>`
-    min-height: ${TOUCH_TARGET}px;
     padding: 8px 12px;
     border-radius: ${CORNER_RADIUS}px;
     background-color: ${({ theme, $colour }) => applyOpacity(theme.colours[$colour], 0.12)};

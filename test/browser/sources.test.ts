@@ -92,6 +92,19 @@ test('a lost connection freezes the meters grey under a banner until it is back'
     expect(await getBarColours(page)).toEqual(liveColours);
 });
 
+test('frozen meters keep their readings across a visit to another tab', async () => {
+    const sender = await startSender(STEREO_SENDER);
+    const page = await openBoard();
+    await expectStripLoudness(page, ['−30.0']);
+    await sender.close();
+    await page.getByTestId('connection-banner').waitFor();
+
+    await openTab(page, 'Sources');
+    await openTab(page, 'Board');
+    await page.setViewportSize({ width: 1180, height: 820 });
+    await expectStripLoudness(page, ['−30.0']);
+});
+
 test('a host that stops processing stays connected, and its meters fall to silence', async () => {
     const sender = await startSender({ ...STEREO_SENDER, speed: 0 });
     const page = await openBoard();

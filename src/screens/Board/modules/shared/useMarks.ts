@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
+import { useAppSelector } from '@/store';
+import { selectIsFrozen } from '@/store/connection/selectors';
 import type { MarkValue, ModuleContext, StartPainter } from '../types';
 
 interface Mark {
@@ -47,13 +49,15 @@ export default function useMarks<ViewState>(startPainter: StartPainter<ViewState
     const [marks] = useState(() => new Marks());
     const isVisible = useContext(ModuleVisibilityContext);
     const isOnScreen = useIsFocused() && isVisible;
+    // Frozen meters cost nothing, and would lose their last readings if their analyses ended.
+    const isRunning = useAppSelector(selectIsFrozen) || isOnScreen;
 
     // Marks drawn for another source, scale or size would be wrong under the new labels.
     useEffect(() => () => marks.clear(), [marks, context]);
 
     useEffect(() => {
-        return isOnScreen ? startPainter(context, (name, value) => marks.set(name, value), viewState) : undefined;
-    }, [startPainter, context, viewState, marks, isOnScreen]);
+        return isRunning ? startPainter(context, (name, value) => marks.set(name, value), viewState) : undefined;
+    }, [startPainter, context, viewState, marks, isRunning]);
 
     return marks;
 }
