@@ -11,14 +11,12 @@ type Method = 'programme' | 'dialogue' | 'reRender' | 'foldDown';
 /** Why the loudness that a standard is defined on cannot be measured. */
 type MissingInput = 'dialogueStem' | 'dialogue' | 'dialogueShare' | 'surroundMix' | 'reRender';
 
-/** The measurement that a standard judges, and the target that applies to it. */
+/** The measurement that a standard judges. */
 export interface Basis {
     method: Method;
     /** LUFS; null when `missingInput` is set. */
     loudness: number | null;
     missingInput?: MissingInput;
-    targetLufs: number;
-    toleranceLu: number;
     /** Every limit other than the target is judged on these. */
     figures: ProgrammeFigures;
     isEstimate: boolean;
@@ -63,8 +61,7 @@ function selectReRenderBasis(programme: Basis, mix: Mix): Basis {
 
 export function selectBasis(standard: Standard, mix: Mix): Basis {
     const { figures } = mix;
-    const { targetLufs, toleranceLu } = standard;
-    const programme: Basis = { method: 'programme', loudness: figures.integrated, targetLufs, toleranceLu, figures, isEstimate: false };
+    const programme: Basis = { method: 'programme', loudness: figures.integrated, figures, isEstimate: false };
     if (standard.gating === 'dialogue') {
         return selectDialogueBasis(programme, standard, mix);
     }

@@ -44,7 +44,8 @@ export function getOverThreshold(ceilingDbtp: number): number {
     return ceilingDbtp + 0.05;
 }
 
-function checkLoudness(standard: Standard, { loudness, targetLufs, toleranceLu }: Basis): Check {
+function checkLoudness(standard: Standard, { loudness }: Basis): Check {
+    const { targetLufs, toleranceLu } = standard;
     const minimum = standard.kind === 'window' ? roundToTenth(targetLufs - toleranceLu) : undefined;
     // Without a block above the absolute gate there is no loudness to judge.
     const figure = loudness === -Infinity ? null : loudness;

@@ -15,6 +15,7 @@ const LRA_SETTLING_SECONDS = 60;
 export type Outcome = 'pass' | 'fail' | 'incomplete' | 'unjudged' | 'playback' | 'empty';
 
 interface GainAdvice {
+    targetLufs: number;
     /** The gain that puts the judged loudness on the target. */
     gainDb: number;
     /** True peak's distance below the ceiling after that gain, negative when over. Null for clipped input. */
@@ -39,14 +40,16 @@ export function isComplete(figures: ProgrammeFigures): boolean {
     return figures.gapCount === 0 && figures.unplayedSeconds === 0;
 }
 
-function getGainAdvice(standard: Standard, { loudness, targetLufs, figures }: Basis): GainAdvice | null {
+function getGainAdvice(standard: Standard, { loudness, figures }: Basis): GainAdvice | null {
     if (loudness === null || loudness === -Infinity) {
         return null;
     }
+    const { targetLufs } = standard;
     const gainDb = roundToTenth(targetLufs - roundToTenth(loudness));
     const currentHeadroomDb = roundToTenth(standard.tpCeilingDbtp - roundToTenth(figures.truePeak));
     const maxPlaybackGainDb = standard.isAttenuationOnly ? 0 : Math.max(0, currentHeadroomDb);
     return {
+        targetLufs,
         gainDb,
         headroomDb: figures.isClipped ? null : roundToTenth(currentHeadroomDb - gainDb),
         playbackGainDb: Math.min(gainDb, maxPlaybackGainDb),

@@ -88,12 +88,12 @@ export function describeVerdict(verdict: Verdict): VerdictText {
 }
 
 /** The gain that reaches the target, and what it leaves for true peak. */
-export function describeAdvice({ advice, basis }: Verdict): { gain: string; headroom: string } | null {
+export function describeAdvice({ advice }: Verdict): { gain: string; headroom: string } | null {
     if (!advice) {
         return null;
     }
-    const { gainDb, headroomDb } = advice;
-    const values = { amount: formatAmount(gainDb), target: formatSignedNumber(basis.targetLufs) };
+    const { targetLufs, gainDb, headroomDb } = advice;
+    const values = { amount: formatAmount(gainDb), target: formatSignedNumber(targetLufs) };
     const gain = gainDb === 0 ? t('delivery-gain-none', values) : t(gainDb > 0 ? 'delivery-gain-up' : 'delivery-gain-down', values);
     if (headroomDb === null) {
         return { gain, headroom: t('delivery-headroom-unknown') };

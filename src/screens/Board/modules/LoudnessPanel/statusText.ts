@@ -2,7 +2,7 @@ import { t } from '@/localisation';
 import { hasPoints, type MeasurementState } from '@/metering/delivery/MeasurementControl';
 import { isLraSettled } from '@/metering/delivery/verdict';
 import type { RoleNames } from '@/screens/modals/DeliveryCheck/verdictText';
-import { formatLevel, formatSignedNumber } from '@/utility/formatNumber';
+import { formatLevel } from '@/utility/formatNumber';
 import type { PanelStatus } from './painter';
 
 /** What is being stored and what the figures leave out, in the long or the short wording. */
@@ -21,11 +21,10 @@ export function describeRecording({ reading, verdict }: PanelStatus, measurement
 
 /** The judged loudness when it is not the integrated readout, with the dialogue share; otherwise empty. */
 export function describeBasis({ verdict: { basis, outcome } }: PanelStatus, roleNames: RoleNames): string {
-    const { method, loudness, targetLufs, dialoguePercent = 0 } = basis;
+    const { method, loudness, dialoguePercent = 0 } = basis;
     if (method === 'programme' || loudness === null || outcome === 'empty') {
         return '';
     }
     const stem = method === 'reRender' ? roleNames.reRender : roleNames.dialogue;
-    const target = formatSignedNumber(targetLufs);
-    return t(`loudness-basis-${method}`, { stem, target, loudness: formatLevel(loudness), percent: dialoguePercent });
+    return t(`loudness-basis-${method}`, { stem, loudness: formatLevel(loudness), percent: dialoguePercent });
 }
