@@ -4,8 +4,8 @@ import { CONNECTED_MESSAGE, DISCOVERY_PATH, type DiscoveryEvent, SOCKET_PATH } f
 import { closeWithoutEvents } from './closeWithoutEvents';
 
 export const openRelaySocket: OpenSocket = ({ host, port }, handlers) => {
-    const worker = new SharedWorker(new URL('./socketWorker.ts', import.meta.url), { type: 'module' }).port;
-    worker.onmessage = ({ data }: MessageEvent<string | null>) => {
+    const workerPort = new SharedWorker(new URL('./socketWorker.ts', import.meta.url), { type: 'module' }).port;
+    workerPort.onmessage = ({ data }: MessageEvent<string | null>) => {
         if (data === null) {
             handlers.onClose();
         } else if (data === CONNECTED_MESSAGE) {
@@ -14,13 +14,13 @@ export const openRelaySocket: OpenSocket = ({ host, port }, handlers) => {
             handlers.onData(data);
         }
     };
-    worker.postMessage(`ws://${location.host}${SOCKET_PATH}?${new URLSearchParams({ host, port: String(port) })}`);
+    workerPort.postMessage(`ws://${location.host}${SOCKET_PATH}?${new URLSearchParams({ host, port: String(port) })}`);
     return {
-        write: (bytes) => worker.postMessage(bytes),
+        write: (bytes) => workerPort.postMessage(bytes),
         close() {
-            worker.onmessage = null;
-            worker.postMessage(null);
-            worker.close();
+            workerPort.onmessage = null;
+            workerPort.postMessage(null);
+            workerPort.close();
         },
     };
 };
